@@ -1,0 +1,89 @@
+import * as v from 'valibot';
+import type { CallInput, Endpoint, Output } from './endpoint';
+import { ErrorReply, type Problem, Refusal } from './problem';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** No usable answer came from our server: no network, a time-out, a 5xx, a portal's page or a malformed reply. */
+export class Unreachable extends Error {}
+
+export interface ClientOptions {
+  /** The server's origin, without `/api`. */
+  serverUrl: string;
+  token?: () => Promise<string | undefined> | string | undefined;
+  /** The language of the mail and notifications that follow from a call. */
+  language?: () => string;
+  timeoutMs?: number;
+}
+
+export interface Client {
+  /** Rejects with `Refusal` when the server itself said no, and with `Unreachable` otherwise. */
+  call<E extends Endpoint>(
+    endpoint: E,
+    ...input: keyof CallInput<E> extends never ? [] : [CallInput<E>]
+  ): Promise<Output<E>>;
+}
+
+type Values = Record<string, string | number | boolean | undefined>;
+
+interface AnyInput {
+  params?: Values;
+  query?: Values;
+  body?: unknown;
+  file?: Blob;
+}
+
+export function pathOf({ path }: Endpoint, { params = {}, query = {} }: AnyInput = {}): string {
+  const filled = path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const search = Object.entries(query)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&');
+  return `/api${filled}${search && `?${search}`}`;
+}
+
+async function readReply(endpoint: Endpoint, response: Response): Promise<unknown> {
+  if (response.status >= 500) throw new Error(`The server answered ${response.status}`);
+  if (!response.ok) {
+    const { error } = v.parse(ErrorReply, await response.json());
+    throw new Refusal({ ...error, status: response.status as Problem['status'] }, error);
+  }
+  if (endpoint.download) return response.blob();
+  if (endpoint.output) return v.parse(endpoint.output, await response.json(), { abortEarly: true });
+  // A captive portal answers 200 to anything, which must not pass for an acknowledgement.
+  if (response.status !== 204) throw new Error(`Expected 204, not ${response.status}`);
+  return undefined;
+}
+
+export function createClient({
+  serverUrl,
+  token,
+  language,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+}: ClientOptions): Client {
+  async function call(endpoint: Endpoint, input: AnyInput = {}): Promise<unknown> {
+    const headers: Record<string, string> = {};
+    const bearer = endpoint.caller === 'anyone' ? undefined : await token?.();
+    if (bearer) headers.Authorization = `Bearer ${bearer}`;
+    if (language && (bearer || endpoint.body)) headers['Accept-Language'] = language();
+    if (endpoint.body) headers['Content-Type'] = 'application/json';
+    if (endpoint.upload) headers['Content-Type'] = 'application/octet-stream';
+
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    try {
+      const response = await fetch(serverUrl + pathOf(endpoint, input), {
+        method: endpoint.method,
+        headers,
+        body: endpoint.body ? JSON.stringify(input.body) : input.file,
+        signal: abort.signal,
+      });
+      return await readReply(endpoint, response);
+    } catch (cause) {
+      if (cause instanceof Refusal) throw cause;
+      throw new Unreachable(`No usable answer to ${endpoint.method} ${endpoint.path}`, { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+  return { call } as Client;
+}

@@ -1,0 +1,48 @@
+import type * as v from 'valibot';
+import type { Problem } from './problem';
+
+/** `user` takes an app token. `organiser` takes a back-office sign-in or an API token, and never an app token. */
+export type Caller = 'anyone' | 'user' | 'organiser';
+
+/** One call of the API. The client, the server's validation and the OpenAPI document are made from it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Under `/api`, with parameters written `{id}`. */
+  path: string;
+  summary: string;
+  caller: Caller;
+  params?: v.GenericSchema;
+  query?: v.GenericSchema;
+  body?: v.GenericSchema;
+  /** In place of `body`: the request carries a file's bytes. */
+  upload?: { maxBytes: number };
+  /** With neither this nor `download`, the answer is 204. */
+  output?: v.GenericSchema;
+  /** In place of `output`: the media type of the file that it answers with. */
+  download?: string;
+  /** Refusals beyond those that any call may meet (400, 401, 413, 429). */
+  errors?: readonly Problem[];
+}
+
+type InputPart = 'params' | 'query' | 'body';
+type SchemaOf<E, Part> = Part extends keyof E ? Extract<E[Part], v.GenericSchema> : never;
+
+/** What a caller passes. */
+export type CallInput<E extends Endpoint> = {
+  [Part in InputPart & keyof E]: v.InferInput<SchemaOf<E, Part>>;
+} & (E extends { upload: object } ? { file: Blob } : unknown);
+
+/** What a handler receives, after validation. */
+export type HandlerInput<E extends Endpoint> = {
+  [Part in InputPart & keyof E]: v.InferOutput<SchemaOf<E, Part>>;
+};
+
+export type Output<E extends Endpoint> = E extends { output: v.GenericSchema }
+  ? v.InferOutput<E['output']>
+  : E extends { download: string }
+    ? Blob
+    : undefined;
+
+export function endpoint<const E extends Endpoint>(declaration: E): E {
+  return declaration;
+}

@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { Id, OptionalText, OptionalTexts, openEnum, orNull } from '../schema';
+import { typedText } from '../text/limits';
+
+export const ACCOUNT_TYPES = ['personal', 'company'] as const;
+export type AccountType = (typeof ACCOUNT_TYPES)[number];
+
+export const MAX_ACCOUNTS_PER_DEVICE = 5;
+export const MAX_BIO_LENGTH = 500;
+export const MAX_INTERESTS = 20;
+
+export const Profile = v.object({
+  userId: Id,
+  type: openEnum(ACCOUNT_TYPES, 'personal'),
+  name: v.string(),
+  organisation: OptionalText,
+  role: OptionalText,
+  bio: OptionalText,
+  interests: OptionalTexts,
+  networkingVisible: v.optional(v.boolean(), false),
+  companyId: orNull(Id),
+});
+export type Profile = v.InferOutput<typeof Profile>;
+
+/** What its owner may set. An optional field that is left out keeps its stored value. */
+export const ProfileInput = v.object({
+  type: v.picklist(ACCOUNT_TYPES),
+  name: typedText(2, 80),
+  organisation: typedText(0, 120),
+  role: typedText(0, 120),
+  bio: v.optional(typedText(0, MAX_BIO_LENGTH)),
+  interests: v.optional(
+    v.pipe(
+      v.array(typedText(1, 40)),
+      v.maxLength(MAX_INTERESTS, `Allows at most ${MAX_INTERESTS} interests`),
+    ),
+  ),
+  networkingVisible: v.optional(v.boolean()),
+});
+export type ProfileInput = v.InferOutput<typeof ProfileInput>;

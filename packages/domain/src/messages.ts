@@ -1,0 +1,45 @@
+import { createInstance } from 'i18next';
+import type { Language } from './languages';
+
+type Wording = Record<string, string>;
+
+/** `stars_one` and `stars_other` are both asked for as `stars`, with a `count`. */
+type KeyOf<English> = keyof English extends infer Key
+  ? Key extends `${infer Stem}_${'one' | 'other'}`
+    ? Stem
+    : Key & string
+  : never;
+
+export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+export type Messages<Key extends string> = (language: Language) => Translate<Key>;
+export type MessageKey<M> = M extends Messages<infer Key> ? Key : never;
+
+const i18n = createInstance();
+void i18n.init({
+  initAsync: false,
+  resources: {},
+  fallbackLng: 'en',
+  keySeparator: false,
+  nsSeparator: false,
+  // Messages are plain text. Whoever puts one into HTML escapes it there.
+  interpolation: { escapeValue: false },
+});
+let catalogues = 0;
+
+/** One area's texts in every language. A missing or extra key is a type error. Values go in as `{{name}}`. */
+export function defineMessages<English extends Wording>(
+  catalogue: { en: English } & Record<Exclude<Language, 'en'>, NoInfer<Record<keyof English, string>>>,
+): Messages<KeyOf<English>> {
+  const ns = `area${catalogues++}`;
+  const translators: Partial<Record<Language, Translate<string>>> = {};
+
+  function translatorFor(lng: Language): Translate<string> {
+    const wording: Wording = catalogue[lng];
+    i18n.addResourceBundle(lng, ns, wording);
+    return (key, values) =>
+      values
+        ? i18n.t(key, { lng, ns, replace: values, count: values.count as number })
+        : (wording[key] ?? key);
+  }
+  return (language) => (translators[language] ??= translatorFor(language));
+}

@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import { CalendarDate, Id, Instant, OptionalText, OptionalTexts, openEnum, orNull } from '../schema';
+import { TimeZone } from '../time/zone';
+
+export const DEFAULT_ACCENT = '#0b5cad';
+export const HexColour = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i, 'Needs a colour such as #0b5cad'));
+
+/** A picture on our own server. Devices load none from elsewhere. */
+const PicturePath = v.fallback(orNull(v.pipe(v.string(), v.startsWith('/api/'))), null);
+
+export const Edition = v.object({
+  id: Id,
+  year: v.pipe(v.number(), v.integer()),
+  name: v.string(),
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  venueName: OptionalText,
+  timezone: TimeZone,
+  active: v.boolean(),
+  accentColour: v.fallback(HexColour, DEFAULT_ACCENT),
+  logoUrl: PicturePath,
+});
+export type Edition = v.InferOutput<typeof Edition>;
+
+export const SESSION_TYPES = ['talk', 'panel', 'session', 'demo'] as const;
+export type SessionType = (typeof SESSION_TYPES)[number];
+
+/** What a list shows of a session. */
+export const SessionOutline = v.object({
+  id: Id,
+  type: openEnum(SESSION_TYPES, 'session'),
+  title: v.string(),
+  track: OptionalText,
+  roomId: orNull(v.string()),
+  start: Instant,
+  end: Instant,
+  speakerIds: OptionalTexts,
+  cancelled: v.optional(v.boolean(), false),
+});
+export type SessionOutline = v.InferOutput<typeof SessionOutline>;
+
+export const SessionText = v.object({ id: Id, description: OptionalText, tags: OptionalTexts });
+export type SessionText = v.InferOutput<typeof SessionText>;
+
+export const Session = v.object({
+  ...SessionOutline.entries,
+  ...SessionText.entries,
+  editionId: OptionalText,
+  /** The id that the imported file gave it. */
+  sourceId: orNull(v.string()),
+});
+export type Session = v.InferOutput<typeof Session>;
+
+export const SpeakerOutline = v.object({ id: Id, name: v.string() });
+export type SpeakerOutline = v.InferOutput<typeof SpeakerOutline>;
+
+export const SpeakerText = v.object({
+  id: Id,
+  organisation: OptionalText,
+  bio: OptionalText,
+  photoUrl: PicturePath,
+});
+export type SpeakerText = v.InferOutput<typeof SpeakerText>;
+
+export const Speaker = v.object({ ...SpeakerOutline.entries, ...SpeakerText.entries });
+export type Speaker = v.InferOutput<typeof Speaker>;
+
+export const ROOM_KINDS = ['room', 'stand', 'service'] as const;
+export type RoomKind = (typeof ROOM_KINDS)[number];
+
+export const SERVICES = [
+  'toilets',
+  'accessible_toilets',
+  'lift',
+  'food',
+  'information',
+  'first_aid',
+  'other',
+] as const;
+export type Service = (typeof SERVICES)[number];
+
+export const Room = v.object({
+  id: Id,
+  editionId: OptionalText,
+  name: v.string(),
+  floor: orNull(v.pipe(v.number(), v.integer())),
+  lon: orNull(v.number()),
+  lat: orNull(v.number()),
+  kind: openEnum(ROOM_KINDS, 'room'),
+  /** What a place of kind `service` offers. */
+  service: orNull(openEnum(SERVICES, 'other')),
+});
+export type Room = v.InferOutput<typeof Room>;
+
+export type PlacedRoom = Room & { lon: number; lat: number };
+
+export function isPlaced(room: Room | undefined): room is PlacedRoom {
+  return room !== undefined && room.lon !== null && room.lat !== null;
+}
+
+/** An edition's programme, as a draft or a release holds it. */
+export interface ProgrammeContent {
+  sessions: Session[];
+  speakers: Speaker[];
+  rooms: Room[];
+}

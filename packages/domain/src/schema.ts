@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+/** An id that the server made. */
+export const Id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/, 'Is not an id'));
+
+/** ISO 8601 with an offset, such as `2025-11-05T10:00:00+01:00`. */
+export const Instant = v.pipe(v.string(), v.isoTimestamp('Needs a date and time with an offset'));
+
+export const CalendarDate = v.pipe(v.string(), v.isoDate('Needs a date as YYYY-MM-DD'));
+
+// Store builds outlive the server they were made for, so replies are read generously.
+export const OptionalText = v.nullish(v.string(), '');
+export const OptionalTexts = v.nullish(v.array(v.string()), () => []);
+
+export function orNull<Schema extends v.GenericSchema>(schema: Schema): v.NullishSchema<Schema, null> {
+  return v.nullish(schema, null);
+}
+
+/** An enum in a reply. A value from a newer server reads as `fallback` and affects only its own record. */
+export function openEnum<const Option extends string>(
+  options: readonly Option[],
+  fallback: NoInfer<Option>,
+): v.GenericSchema<unknown, Option> {
+  return v.fallback(v.picklist(options), fallback);
+}
