@@ -1,0 +1,100 @@
+import { MAX_PLAN_BYTES, MAX_SHAPES } from '@conference/domain/venue/plan';
+import * as v from 'valibot';
+import { PlanError } from './plan-error';
+
+export type Tags = Record<string, unknown>;
+
+export interface SourceFeature {
+  /** How messages refer to it: its place in the file, and its name or id. */
+  title: string;
+  name: string;
+  /** Its properties, under lower-case names. */
+  tags: Tags;
+  geometry: unknown;
+}
+
+export interface SourceFile {
+  features: SourceFeature[];
+  /** The coordinate system that it declares, which only files from before RFC 7946 do. */
+  crs: string | undefined;
+  credit: string;
+}
+
+const NAME_TAGS = ['name', 'nombre', 'nom', 'room_name', 'roomname', 'label', 'title', 'sala', 'ref'];
+const MAX_NAME_LENGTH = 200;
+
+const Feature = v.object({
+  type: v.literal('Feature'),
+  id: v.optional(v.unknown()),
+  properties: v.nullish(v.record(v.string(), v.unknown()), {}),
+  geometry: v.optional(v.unknown()),
+});
+const Text = v.fallback(v.optional(v.string()), undefined);
+const Collection = v.object({
+  type: v.literal('FeatureCollection'),
+  features: v.array(v.unknown()),
+  crs: v.fallback(v.optional(v.object({ properties: v.object({ name: v.string() }) })), undefined),
+  attribution: Text,
+  copyright: Text,
+});
+
+function textOf(value: unknown): string {
+  // IMDF gives a name in each language.
+  const first: unknown = value && typeof value === 'object' ? Object.values(value)[0] : value;
+  if (typeof first !== 'string' && typeof first !== 'number') return '';
+  return String(first)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/\p{Cs}/gu, '')
+    .normalize('NFC');
+}
+
+function readFeature(raw: unknown, index: number): SourceFeature {
+  const parsed = v.safeParse(Feature, raw);
+  if (!parsed.success) throw new PlanError(`Item ${index + 1} of "features" is not a GeoJSON Feature.`);
+  const { id, properties, geometry } = parsed.output;
+  // Overpass exports nest OpenStreetMap's tags.
+  const nested = v.is(v.record(v.string(), v.unknown()), properties.tags) ? properties.tags : {};
+  const tags = Object.fromEntries(
+    Object.entries({ ...properties, ...nested }).map(([key, value]) => [key.trim().toLowerCase(), value]),
+  );
+  const name = NAME_TAGS.map((tag) => textOf(tags[tag])).find(Boolean) ?? '';
+  const known = name || textOf(id ?? tags.id);
+  return { title: `Feature ${index + 1}${known && ` ("${known}")`}`, name, tags, geometry };
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (cause) {
+    throw new PlanError(
+      `The file is not GeoJSON in UTF-8 (${(cause as Error).message}). Export the plan as GeoJSON, or add it as a floor picture.`,
+      { cause },
+    );
+  }
+}
+
+export function readFeatures(bytes: Uint8Array): SourceFile {
+  if (bytes.length > MAX_PLAN_BYTES)
+    throw new PlanError(`A plan may be at most ${MAX_PLAN_BYTES / 2 ** 20} MB.`);
+  const json = parseJson(bytes);
+  const parsed = v.safeParse(
+    Collection,
+    v.is(Feature, json) ? { type: 'FeatureCollection', features: [json] } : json,
+  );
+  if (!parsed.success) throw new PlanError('The file is JSON, but not a GeoJSON FeatureCollection.');
+  const { crs, attribution, copyright } = parsed.output;
+  const count = parsed.output.features.length;
+  if (count > MAX_SHAPES)
+    throw new PlanError(`The plan has ${count} features, and may have at most ${MAX_SHAPES}.`);
+  const features = parsed.output.features.map(readFeature);
+  const fromOsm = features.some(({ tags }) =>
+    /^(?:node|way|relation)\//.test(textOf(tags['@id'] ?? tags.id)),
+  );
+  return {
+    features,
+    crs: crs?.properties.name,
+    credit: fromOsm ? '© OpenStreetMap contributors' : textOf(attribution ?? copyright),
+  };
+}

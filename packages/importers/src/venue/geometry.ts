@@ -1,0 +1,85 @@
+import { polygonsOf, positionsOf, ringArea } from '@conference/domain/venue/geometry';
+import { type Geometry, MAX_LATITUDE, type Position } from '@conference/domain/venue/plan';
+import polylabel from 'polylabel';
+import { PlanError } from './plan-error';
+
+export const REPROJECT = 'Export the plan in WGS 84 longitude and latitude (EPSG:4326).';
+
+function listOf(value: unknown, least: number, what: string): unknown[] {
+  if (Array.isArray(value) && value.length >= least) return value;
+  throw new PlanError(`has broken geometry: ${what}.`);
+}
+
+/** Seven decimals are a centimetre, and more would only make devices download more. */
+function rounded(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
+
+function readPosition(value: unknown): Position {
+  const [lon, lat] = listOf(value, 2, 'a position needs a longitude and a latitude');
+  if (typeof lon !== 'number' || typeof lat !== 'number')
+    throw new PlanError('has broken geometry: a coordinate is not a number.');
+  if (Math.max(Math.abs(lon), Math.abs(lat)) > 360)
+    throw new PlanError(
+      `has the coordinates ${lon}, ${lat}, which look projected (metres, not degrees). ${REPROJECT}`,
+    );
+  if (Math.abs(lon) > 180 || Math.abs(lat) > MAX_LATITUDE) {
+    throw new PlanError(
+      `has the coordinates ${lon}, ${lat}, which are out of range. Longitude (-180 to 180) comes first, then latitude (-${MAX_LATITUDE} to ${MAX_LATITUDE}).`,
+    );
+  }
+  return [rounded(lon), rounded(lat)];
+}
+
+function readLine(value: unknown): Position[] {
+  return listOf(value, 2, 'a line needs at least 2 points').map(readPosition);
+}
+
+/** Drawing programs often leave out the closing point, and there is only one way to supply it. */
+function readRing(value: unknown): Position[] {
+  const ring = listOf(value, 0, 'a ring is not a list of points').map(readPosition);
+  listOf([...new Set(ring.map(String))], 3, 'a ring needs at least 3 different corners');
+  return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
+}
+
+function readPolygon(value: unknown): Position[][] {
+  return listOf(value, 1, 'a polygon needs a ring').map(readRing);
+}
+
+/** The feature's geometry, as one shape or, for a collection, several. */
+export function readGeometries(value: unknown, nested = false): Geometry[] {
+  const { type, coordinates, geometries } = Object(value) as Record<string, unknown>;
+  const parts = (): unknown[] => listOf(coordinates, 1, 'it has no coordinates');
+  switch (type) {
+    case 'Point':
+      return [{ type, coordinates: readPosition(coordinates) }];
+    case 'MultiPoint':
+      return parts().map((part) => ({ type: 'Point', coordinates: readPosition(part) }));
+    case 'LineString':
+      return [{ type: 'MultiLineString', coordinates: [readLine(coordinates)] }];
+    case 'MultiLineString':
+      return [{ type, coordinates: parts().map(readLine) }];
+    case 'Polygon':
+      return [{ type, coordinates: readPolygon(coordinates) }];
+    case 'MultiPolygon':
+      return [{ type, coordinates: parts().map(readPolygon) }];
+    case 'GeometryCollection':
+      if (nested) throw new PlanError('has broken geometry: one GeometryCollection holds another.');
+      return listOf(geometries, 1, 'its collection is empty').flatMap((part) => readGeometries(part, true));
+    default:
+      throw new PlanError(
+        `has broken geometry: ${typeof type === 'string' ? `"${type.slice(0, 40)}" is no GeoJSON type` : 'it has no type'}.`,
+      );
+  }
+}
+
+/** The point deepest inside a shape. Its middle may lie outside, as in an L-shaped hall. */
+export function anchorOf(geometry: Geometry): Position {
+  const [largest] = polygonsOf(geometry).toSorted(([a = []], [b = []]) => ringArea(b) - ringArea(a));
+  const positions = positionsOf(geometry);
+  if (!largest) return positions[Math.floor(positions.length / 2)] ?? [0, 0];
+  // A precision in step with the shape's size keeps the search short for a long corridor.
+  const precision = Math.max(1e-7, Math.sqrt(ringArea(largest[0] ?? [])) * 1e-7);
+  const [lon = 0, lat = 0] = polylabel(largest, precision);
+  return [rounded(lon), rounded(lat)];
+}

@@ -1,0 +1,155 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Apps that import this file need the assets' types too.
+/// <reference path="./assets.d.ts" />
+import { MAX_ZOOM, MIN_ZOOM } from '@conference/domain/venue/camera';
+import { paletteOf } from '@conference/domain/venue/palette';
+import { mapImages } from '@conference/domain/venue/pins';
+import { SOURCES } from '@conference/domain/venue/scene';
+import { type MapViewEvents, type MapViewState, PIN_REACH } from '@conference/domain/venue/view';
+import {
+  AttributionControl,
+  type GeoJSONSource,
+  Map as LibreMap,
+  type Point,
+  setWorkerUrl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { rasterise } from './images';
+import { fetchBaseMap, sourceId, styleOf } from './style';
+
+export interface WebMapState extends MapViewState {
+  /** The address of a MapLibre style to draw under the plan. */
+  baseMapUrl: string | undefined;
+}
+
+export interface VenueMap {
+  update(state: WebMapState): void;
+  zoomBy(steps: number): void;
+  remove(): void;
+}
+
+// A worker from our own origin passes a content security policy that forbids blob: scripts.
+setWorkerUrl(workerUrl);
+
+function nearestPin(map: LibreMap, { scene }: WebMapState, point: Point): string | undefined {
+  const [nearest] = scene.pins.features
+    .flatMap(({ geometry, properties }) => {
+      if (geometry.type !== 'Point') return [];
+      const at = map.project(geometry.coordinates as [number, number]);
+      // A raised pin's head stands above its position.
+      if (properties?.raised) at.y -= PIN_REACH;
+      return { id: String(properties?.id), distance: at.dist(point) };
+    })
+    .sort((a, b) => a.distance - b.distance);
+  return nearest && nearest.distance <= PIN_REACH ? nearest.id : undefined;
+}
+
+/**
+ * Draws a venue in `container`, which has `aria-busy` until the latest state is on the screen.
+ * Throws when the browser has no WebGL.
+ */
+export function createVenueMap(container: HTMLElement, first: WebMapState, events: MapViewEvents): VenueMap {
+  let wanted = first;
+  let shown = first;
+  let styleReady = false;
+  let base: StyleSpecification | undefined;
+  let removed = false;
+  const imageRatio = Math.ceil(devicePixelRatio);
+
+  const map = new LibreMap({
+    container,
+    style: styleOf(first.scene, paletteOf(first.theme)),
+    validateStyle: false,
+    bounds: first.camera.bounds,
+    fitBoundsOptions: { padding: first.camera.padding },
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    fadeDuration: 0,
+    attributionControl: false,
+    locale: { 'Map.Title': first.label },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  container.ariaBusy = 'true';
+
+  map.setMissingStyleImageResolver((name) => {
+    const image = mapImages(paletteOf(shown.theme)).find((candidate) => candidate.name === name);
+    if (image && !map.hasImage(name))
+      map.addImage(name, rasterise(image, imageRatio), { pixelRatio: imageRatio });
+  });
+
+  function restyle(): void {
+    styleReady = false;
+    shown = { ...wanted, camera: shown.camera };
+    for (const name of map.listImages()) if (name.startsWith('venue-')) map.removeImage(name);
+    map.setStyle(styleOf(shown.scene, paletteOf(shown.theme), base), {
+      diff: false,
+      validate: Boolean(base),
+    });
+  }
+
+  let credit: AttributionControl | undefined;
+  async function loadBaseMap(url: string | undefined): Promise<void> {
+    const style = url === undefined ? undefined : await fetchBaseMap(url);
+    if (removed || url !== wanted.baseMapUrl || style === base) return;
+    base = style;
+    if (base && !credit) map.addControl((credit = new AttributionControl({ compact: true })));
+    restyle();
+  }
+
+  function catchUp(): void {
+    if (!styleReady) return;
+    const { scene, theme, camera } = wanted;
+    if (camera !== shown.camera) map.fitBounds(camera.bounds, { padding: camera.padding, duration: 400 });
+    const before = shown;
+    shown = wanted;
+    if (
+      theme.dark !== before.theme.dark ||
+      theme.accent !== before.theme.accent ||
+      scene.picture !== before.scene.picture
+    ) {
+      container.ariaBusy = 'true';
+      return restyle();
+    }
+    const changed = SOURCES.filter((name) => scene[name] !== before.scene[name]);
+    for (const name of changed) void map.getSource<GeoJSONSource>(sourceId(name))?.setData(scene[name]);
+    if (changed.length > 0 || camera !== before.camera) container.ariaBusy = 'true';
+  }
+
+  map.on('style.load', () => {
+    styleReady = true;
+    catchUp();
+  });
+  map.on('error', ({ error }) => {
+    console.warn('Map:', error.message);
+    if (styleReady) return;
+    // A base map that is no valid style must not take the plan down with it.
+    if (!base) return events.onFailure();
+    base = undefined;
+    restyle();
+  });
+  map.on('idle', () => (container.ariaBusy = 'false'));
+  void map.once('idle', () => events.onDrawn?.());
+  map.on('click', ({ lngLat, point }) =>
+    events.onPress([lngLat.lng, lngLat.lat], nearestPin(map, shown, point)),
+  );
+  void loadBaseMap(first.baseMapUrl);
+
+  return {
+    update(state) {
+      const newBaseMap = state.baseMapUrl !== wanted.baseMapUrl;
+      wanted = state;
+      map.getCanvas().ariaLabel = state.label;
+      if (newBaseMap) void loadBaseMap(state.baseMapUrl);
+      catchUp();
+    },
+    zoomBy: (steps) => void map.zoomTo(map.getZoom() + steps, { duration: 200 }),
+    remove() {
+      removed = true;
+      map.remove();
+    },
+  };
+}
