@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { messages } from '../app/messages';
+import { useMessages } from '../data/language';
+import { Page } from '../ui/Page';
+
+export default function AnnouncementsPage(): ReactElement {
+  const t = useMessages(messages);
+  return <Page title={t('announcements')}>{null}</Page>;
+}

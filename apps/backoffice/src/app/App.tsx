@@ -1,0 +1,47 @@
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { createBrowserRouter, Navigate, RouterProvider } from 'react-router';
+import { queries } from '../data/api';
+import { useLanguage } from '../data/language';
+import { signedInEmail } from '../data/sign-in';
+import { SignInPage } from '../sign-in/SignInPage';
+import { Layout } from './Layout';
+import { PageFailure, PageFrame } from './PageFrame';
+import { PAGES } from './pages';
+import { cssVariables, theme } from './theme';
+
+function Gate(): ReactElement {
+  return signedInEmail.use() ? <Layout /> : <SignInPage />;
+}
+
+const router = createBrowserRouter(
+  [
+    {
+      element: <Gate />,
+      children: [
+        ...PAGES.map((page) => ({
+          path: `${page.name}/*`,
+          element: <PageFrame key={page.name} page={page} />,
+          errorElement: <PageFailure />,
+        })),
+        ...['', '*'].map((path) => ({ path, element: <Navigate to="/edition" replace /> })),
+      ],
+    },
+  ],
+  { basename: '/admin' },
+);
+
+export function App(): ReactElement {
+  const language = useLanguage();
+  useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
+  return (
+    <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
+      <QueryClientProvider client={queries}>
+        <RouterProvider router={router} />
+        <Notifications position="bottom-right" transitionDuration={0} />
+      </QueryClientProvider>
+    </MantineProvider>
+  );
+}

@@ -1,0 +1,104 @@
+.frame {
+  display: grid;
+  grid-template-columns: 15.5rem minmax(0, 1fr);
+  min-height: 100dvh;
+}
+
+.rail {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 1rem;
+  height: 100dvh;
+  padding: 1.25rem 0.75rem 0.75rem;
+  overflow-y: auto;
+  color: #fff;
+  background: var(--masthead);
+}
+
+.rail :focus-visible {
+  outline-color: #fff;
+}
+
+.rail label {
+  color: #fff;
+}
+
+.links {
+  flex: 1;
+}
+
+.link {
+  display: flex;
+  gap: 0.75rem;
+  align-items: center;
+  width: 100%;
+  min-height: 2.75rem;
+  padding: 0 0.75rem;
+  font-size: var(--mantine-font-size-sm);
+  color: #fff;
+  text-decoration: none;
+  border-radius: 6px;
+}
+
+.link:hover {
+  background: rgb(255 255 255 / 10%);
+}
+
+.link[aria-current='page'] {
+  font-weight: 600;
+  background: rgb(255 255 255 / 18%);
+}
+
+.main {
+  padding: 1.5rem 2rem;
+  outline: none;
+}
+
+.skip {
+  position: absolute;
+  top: -4rem;
+  z-index: 300;
+  padding: 0.75rem 1rem;
+  color: var(--accent);
+  background: var(--mantine-color-body);
+}
+
+.skip:focus {
+  top: 0;
+}
+
+@media (width < 56em) {
+  .frame {
+    display: block;
+  }
+
+  .rail {
+    position: static;
+    height: auto;
+  }
+
+  .links {
+    display: flex;
+    flex-wrap: wrap;
+  }
+
+  .link {
+    width: auto;
+  }
+
+  .main {
+    padding: 1rem;
+  }
+}
+
+@media print {
+  .frame {
+    display: block;
+  }
+
+  .rail {
+    display: none;
+  }
+}

@@ -1,0 +1,59 @@
+@import '@mantine/core/styles.layer.css';
+@import '@mantine/dropzone/styles.layer.css';
+@import '@mantine/notifications/styles.layer.css';
+@import '@fontsource/fira-sans/400.css';
+@import '@fontsource/fira-sans/600.css';
+
+body {
+  font-variant-numeric: tabular-nums;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+.lucide {
+  flex: none;
+}
+
+.mantine-Button-root,
+.mantine-Tabs-tab,
+.mantine-Input-input:not(textarea) {
+  min-height: 2.75rem;
+}
+
+.mantine-Modal-close,
+.mantine-ActionIcon-root {
+  min-width: 2.75rem;
+  min-height: 2.75rem;
+}
+
+.mantine-Input-input:not([data-error], :focus, :focus-within) {
+  border-color: var(--outline);
+}
+
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--outline);
+}
+
+.mantine-PillsInput-input,
+.mantine-MultiSelect-input,
+.mantine-TagsInput-input {
+  align-content: center;
+}
+
+.mantine-InputWrapper-label,
+.mantine-Modal-title {
+  font-weight: 600;
+}
+
+.mantine-Modal-title {
+  font-size: 1.125rem;
+}
+
+.mantine-Alert-title,
+.mantine-Alert-message {
+  color: var(--ink);
+}

@@ -1,0 +1,61 @@
+import { createClient } from '@conference/api/client';
+import type { CallInput, Endpoint, Output } from '@conference/api/endpoint';
+import { isRefusal, Refusal, unauthorised } from '@conference/api/problem';
+import { MINUTE_MS } from '@conference/domain/time/interval';
+import { QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { currentLanguage } from './language';
+import { token } from './sign-in';
+
+export type InputOf<E extends Endpoint> = keyof CallInput<E> extends never ? undefined : CallInput<E>;
+
+// Imports and releases of a large programme take longer than the app's calls may.
+const client = createClient({
+  serverUrl: '',
+  token: () => token.get() ?? undefined,
+  language: currentLanguage,
+  timeoutMs: 2 * MINUTE_MS,
+});
+
+export const queries = new QueryClient({
+  defaultOptions: {
+    queries: { staleTime: 15_000, retry: (failures, error) => failures < 1 && !(error instanceof Refusal) },
+    // A change made offline must fail where its author sees it, and not go out unseen later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export async function call<E extends Endpoint>(endpoint: E, input?: InputOf<E>): Promise<Output<E>> {
+  const sentWith = token.get();
+  try {
+    return await client.call(endpoint, ...([input] as never));
+  } catch (error) {
+    if (isRefusal(error, unauthorised) && token.get() === sentWith) token.set(null);
+    throw error;
+  }
+}
+
+export function keyOf<E extends Endpoint>(endpoint: E, input?: InputOf<E>): unknown[] {
+  return [endpoint.path, input];
+}
+
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input?: InputOf<E>,
+  options: Omit<UseQueryOptions<Output<E>>, 'queryKey' | 'queryFn'> = {},
+): UseQueryResult<Output<E>> {
+  return useQuery({ queryKey: keyOf(endpoint, input), queryFn: () => call(endpoint, input), ...options });
+}
+
+/** Asks the server whatever the cache holds, and updates every reader. */
+export function readAfresh<E extends Endpoint>(endpoint: E, input?: InputOf<E>): Promise<Output<E>> {
+  return queries.fetchQuery({
+    queryKey: keyOf(endpoint, input),
+    queryFn: () => call(endpoint, input),
+    staleTime: 0,
+  });
+}
+
+/** Reloads what is on screen after a change. The rest reloads when it is next shown. */
+export function refreshAll(): Promise<void> {
+  return queries.invalidateQueries();
+}

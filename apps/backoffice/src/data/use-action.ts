@@ -1,0 +1,28 @@
+import { notifications } from '@mantine/notifications';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { refreshAll } from './api';
+import { type Refusals, useExplanation } from './failures';
+
+interface ActionOptions {
+  /** Said once the action has succeeded. */
+  done?: string;
+  refusals?: Refusals;
+}
+
+export function sayDone(message: string): void {
+  notifications.show({ message, role: 'status', withCloseButton: false });
+}
+
+/** A change outside a form. It reloads the page's data, and a failure stays on screen until it is dismissed. */
+export function useAction<Input = void, Result = unknown>(
+  act: (input: Input) => Promise<Result>,
+  { done, refusals }: ActionOptions = {},
+): UseMutationResult<Result, Error, Input> {
+  const explain = useExplanation(refusals);
+  return useMutation({
+    mutationFn: act,
+    onSuccess: () => void (done && sayDone(done)),
+    onError: (error) => void notifications.show({ message: explain(error), color: 'red', autoClose: false }),
+    onSettled: refreshAll,
+  });
+}

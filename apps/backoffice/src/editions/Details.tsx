@@ -1,0 +1,51 @@
+import { deleteLogo, listEditions, putLogo, updateEdition } from '@conference/api/admin/editions';
+import { EditionInput } from '@conference/domain/organising/edition-input';
+import { Box, Group, Stack } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { call, readAfresh } from '../data/api';
+import { useEdition, useEditionParams } from '../data/edition';
+import { useMessages } from '../data/language';
+import { Form } from '../forms/Form';
+import { useRecordForm } from '../forms/use-record-form';
+import { Notice } from '../ui/Notice';
+import { PictureField } from '../ui/PictureField';
+import { EditionFields } from './EditionFields';
+import { messages } from './messages';
+
+const FIELDS = ['name', 'startDate', 'endDate', 'venueName', 'timezone', 'accentColour'] as const;
+
+export function Details(): ReactElement {
+  const t = useMessages(messages);
+  const edition = useEdition();
+  const params = useEditionParams();
+  const form = useRecordForm({
+    schema: EditionInput,
+    initial: edition,
+    save: (details, { version }) => call(updateEdition, { params, body: { ...details, version } }),
+    onSaved: (saved) => saved,
+    done: t('saved'),
+    rivalry: {
+      latest: async () => (await readAfresh(listEditions)).find(({ id }) => id === edition.id) ?? edition,
+      labels: Object.fromEntries(FIELDS.map((field) => [field, t(field)])),
+    },
+  });
+  return (
+    <Group align="flex-start" gap="3rem">
+      <Box flex="1 1 24rem" maw="40rem">
+        <Form form={form}>
+          <EditionFields form={form} />
+          {form.fields.values.timezone !== edition.timezone && (
+            <Notice tone="warning">{t('zoneChange')}</Notice>
+          )}
+        </Form>
+      </Box>
+      <Stack>
+        <PictureField
+          label={t('logo')}
+          url={edition.logoUrl}
+          save={(file) => (file ? call(putLogo, { params, file }) : call(deleteLogo, { params }))}
+        />
+      </Stack>
+    </Group>
+  );
+}

@@ -1,0 +1,23 @@
+export interface Merge<Values> {
+  /** Their record with my changes on top. */
+  merged: Values;
+  theirChanges: (keyof Values & string)[];
+  /** The fields that both changed, to different values. */
+  contested: (keyof Values & string)[];
+}
+
+function differs(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) !== JSON.stringify(b);
+}
+
+/** Joins two people's changes to the record that both started from. */
+export function mergeEdits<Values extends object>(base: Values, mine: Values, theirs: Values): Merge<Values> {
+  const fields = Object.keys(base) as (keyof Values & string)[];
+  const myChanges = fields.filter((field) => differs(base[field], mine[field]));
+  const theirChanges = fields.filter((field) => differs(base[field], theirs[field]));
+  return {
+    merged: { ...theirs, ...Object.fromEntries(myChanges.map((field) => [field, mine[field]])) },
+    theirChanges,
+    contested: theirChanges.filter((f) => myChanges.includes(f) && differs(mine[f], theirs[f])),
+  };
+}

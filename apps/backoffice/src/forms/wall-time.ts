@@ -1,0 +1,17 @@
+import { DAY_MS } from '@conference/domain/time/interval';
+import { type WallClock, wallClock, zonedIso } from '@conference/domain/time/zone';
+
+/**
+ * The instant at which the venue's clocks show this, as ISO 8601. An hour that a clock change repeats gives
+ * its first instance. One that it skips, and an unfinished entry, give undefined.
+ */
+export function instantAt({ date, time }: WallClock, timeZone: string): string | undefined {
+  const asUtc = Date.parse(`${date}T${time}Z`);
+  if (Number.isNaN(asUtc)) return undefined;
+  return [asUtc - DAY_MS, asUtc + DAY_MS]
+    .map((nearby) => `${date}T${time}:00${zonedIso(nearby, timeZone).slice(19)}`)
+    .find((iso) => {
+      const shown = wallClock(Date.parse(iso), timeZone);
+      return shown.date === date && shown.time === time;
+    });
+}

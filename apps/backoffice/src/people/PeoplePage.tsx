@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { messages } from '../app/messages';
+import { useMessages } from '../data/language';
+import { Page } from '../ui/Page';
+
+export default function PeoplePage(): ReactElement {
+  const t = useMessages(messages);
+  return <Page title={t('people')}>{null}</Page>;
+}

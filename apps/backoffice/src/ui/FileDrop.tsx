@@ -1,0 +1,54 @@
+import { Stack, Text } from '@mantine/core';
+import { Dropzone, type FileRejection } from '@mantine/dropzone';
+import { Upload } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { useMessages } from '../data/language';
+import { messages } from './messages';
+import { Notice } from './Notice';
+import classes from './ui.module.css';
+
+interface Props {
+  label: string;
+  /** Which kinds of file will do. */
+  hint: string;
+  maxBytes: number;
+  /** Media types. Without them any file is taken, and the server decides. */
+  accept?: string[];
+  disabled?: boolean;
+  onFile: (file: File) => void;
+}
+
+export function FileDrop({ label, hint, maxBytes, accept, disabled, onFile }: Props): ReactElement {
+  const t = useMessages(messages);
+  const [refusal, setRefusal] = useState<string>();
+
+  function take([file]: File[], [rejection]: FileRejection[]): void {
+    const wrongKind = rejection?.errors.some(({ code }) => code === 'file-invalid-type');
+    const megabytes = Math.floor(maxBytes / 2 ** 20);
+    setRefusal(rejection && (wrongKind ? t('wrongKindOfFile') : t('fileTooLarge', { megabytes })));
+    if (file) onFile(file);
+  }
+
+  return (
+    <Stack gap="xs">
+      <Dropzone
+        className={classes.drop}
+        multiple={false}
+        maxSize={maxBytes}
+        accept={accept}
+        disabled={disabled}
+        role="button"
+        inputProps={{ 'aria-label': label, hidden: true, style: { display: 'none' } }}
+        onDrop={() => undefined}
+        onDropAny={take}
+      >
+        <Upload size={28} color="var(--accent)" />
+        <Text fw={600}>{label}</Text>
+        <Text size="sm" c="dimmed">
+          {hint}
+        </Text>
+      </Dropzone>
+      {refusal && <Notice tone="danger">{refusal}</Notice>}
+    </Stack>
+  );
+}

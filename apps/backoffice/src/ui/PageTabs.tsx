@@ -1,0 +1,29 @@
+import { Tabs } from '@mantine/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useSearchParams } from 'react-router';
+
+export interface PageTab {
+  name: string;
+  label: string;
+  content: ReactNode;
+}
+
+/** Tabs with an address each (`?tab=name`), so that links, reloads and the back button find them. */
+export function PageTabs({ tabs }: { tabs: [PageTab, ...PageTab[]] }): ReactElement {
+  const [search, setSearch] = useSearchParams();
+  const shown = tabs.find(({ name }) => name === search.get('tab')) ?? tabs[0];
+  return (
+    <Tabs value={shown.name} onChange={(tab) => setSearch({ tab: tab ?? '' })}>
+      <Tabs.List>
+        {tabs.map(({ name, label }) => (
+          <Tabs.Tab key={name} value={name} fw={name === shown.name ? 600 : undefined}>
+            {label}
+          </Tabs.Tab>
+        ))}
+      </Tabs.List>
+      <Tabs.Panel key={shown.name} value={shown.name} pt="md">
+        {shown.content}
+      </Tabs.Panel>
+    </Tabs>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Language } from '@conference/domain/languages';
+import { wallClock } from '@conference/domain/time/zone';
+import { useMemo } from 'react';
+import { useLanguage } from '../data/language';
+
+export interface Formats {
+  /** `Wed 5 Nov`, from a calendar date. */
+  day: (date: string) => string;
+  /** `5–7 November 2027`, from two calendar dates. */
+  dates: (first: string, last: string) => string;
+  time: (instant: string) => string;
+  /** `Wed 5 Nov, 09:00` */
+  moment: (instant: string) => string;
+  /** `5 Nov 2027, 09:00` */
+  stamp: (instant: string) => string;
+  /** `Wed 5 Nov, 09:00–09:45` */
+  span: (interval: { start: string; end: string }) => string;
+  number: (value: number) => string;
+}
+
+function formatsFor(language: Language, timeZone: string): Formats {
+  const locale = language === 'en' ? 'en-GB' : language;
+  const dateFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(locale, { timeZone: 'UTC', ...options });
+  const short = dateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+  const medium = dateFormat({ dateStyle: 'medium' });
+  const long = dateFormat({ dateStyle: 'long' });
+  const dateOf = (instant: string): number => Date.parse(wallClock(Date.parse(instant), timeZone).date);
+  const time = (instant: string): string => wallClock(Date.parse(instant), timeZone).time;
+  const moment = (instant: string): string => `${short.format(dateOf(instant))}, ${time(instant)}`;
+  return {
+    day: (date) => short.format(Date.parse(date)),
+    dates: (first, last) => long.formatRange(Date.parse(first), Date.parse(last)),
+    time,
+    moment,
+    stamp: (instant) => `${medium.format(dateOf(instant))}, ${time(instant)}`,
+    span: ({ start, end }) => `${moment(start)}–${dateOf(start) === dateOf(end) ? time(end) : moment(end)}`,
+    number: (value) => value.toLocaleString(locale),
+  };
+}
+
+export const OWN_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Pass the edition's zone for anything that happens at the venue. */
+export function useFormats(timeZone = OWN_ZONE): Formats {
+  const language = useLanguage();
+  return useMemo(() => formatsFor(language, timeZone), [language, timeZone]);
+}

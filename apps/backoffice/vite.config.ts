@@ -1,0 +1,11 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  base: '/admin/',
+  plugins: [react()],
+  // Nothing is inlined, so that the content security policy can allow our own origin alone.
+  build: { outDir: '../../dist/admin', emptyOutDir: true, assetsInlineLimit: 0 },
+  server: { proxy: { '/api': process.env.API_URL ?? 'http://127.0.0.1:3000' } },
+});

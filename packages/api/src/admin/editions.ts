@@ -1,0 +1,121 @@
+import { CHECKLIST_STEPS } from '@conference/domain/organising/checklist';
+import { EditionDocuments, EditionInput } from '@conference/domain/organising/edition-input';
+import { Edition } from '@conference/domain/programme/records';
+import { Id } from '@conference/domain/schema';
+import * as v from 'valibot';
+import { endpoint } from '../endpoint';
+import { notFound } from '../problem';
+import { editedMeanwhile, Version } from './versions';
+
+export const MAX_PICTURE_BYTES = 5 * 2 ** 20;
+
+export const EditionRecord = v.object({ ...Edition.entries, version: Version });
+export type EditionRecord = v.InferOutput<typeof EditionRecord>;
+
+export const VersionedDocuments = v.object({ ...EditionDocuments.entries, version: Version });
+export type VersionedDocuments = v.InferOutput<typeof VersionedDocuments>;
+
+export const EditionChange = v.intersect([EditionInput, v.object({ version: Version })]);
+
+/** What the calls about one edition share. */
+export const ofEdition = {
+  caller: 'organiser',
+  params: v.object({ editionId: Id }),
+  errors: [notFound],
+} as const;
+
+export const listEditions = endpoint({
+  method: 'GET',
+  path: '/admin/editions',
+  summary: 'List the editions, latest first',
+  caller: 'organiser',
+  output: v.array(EditionRecord),
+});
+
+export const createEdition = endpoint({
+  method: 'POST',
+  path: '/admin/editions',
+  summary: "Create an edition, with another's logo, documents, rooms and venue plan if `copyFrom` names one",
+  caller: 'organiser',
+  body: v.intersect([EditionInput, v.object({ copyFrom: v.nullish(Id) })]),
+  output: EditionRecord,
+  errors: [notFound],
+});
+
+export const updateEdition = endpoint({
+  ...ofEdition,
+  method: 'PUT',
+  path: '/admin/editions/{editionId}',
+  summary: "Change an edition's details. Those of the active edition reach devices at once",
+  body: EditionChange,
+  output: EditionRecord,
+  errors: [notFound, editedMeanwhile],
+});
+
+export const putLogo = endpoint({
+  ...ofEdition,
+  method: 'PUT',
+  path: '/admin/editions/{editionId}/logo',
+  summary: "Set an edition's logo from a PNG, JPEG or WebP file",
+  upload: { maxBytes: MAX_PICTURE_BYTES },
+});
+
+export const deleteLogo = endpoint({
+  ...ofEdition,
+  method: 'DELETE',
+  path: '/admin/editions/{editionId}/logo',
+  summary: "Remove an edition's logo",
+});
+
+export const getDocuments = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: '/admin/editions/{editionId}/documents',
+  summary: "Read an edition's privacy notice, terms and accessibility statement",
+  output: VersionedDocuments,
+});
+
+export const putDocuments = endpoint({
+  ...ofEdition,
+  method: 'PUT',
+  path: '/admin/editions/{editionId}/documents',
+  summary: "Change an edition's privacy notice, terms and accessibility statement",
+  body: VersionedDocuments,
+  output: VersionedDocuments,
+  errors: [notFound, editedMeanwhile],
+});
+
+export const getChecklist = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: '/admin/editions/{editionId}/checklist',
+  summary: 'List what an edition still lacks',
+  output: v.object({ missing: v.array(v.picklist(CHECKLIST_STEPS)) }),
+});
+
+export const getActivationEffects = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: '/admin/editions/{editionId}/activation',
+  summary: 'Count what activating this edition, or deactivating it if it is active, would affect',
+  output: v.object({
+    /** In this edition's latest release. */
+    publishedSessions: v.number(),
+    /** The edition that is active now, and would move to History. */
+    outgoing: v.nullable(v.object({ name: v.string(), favourites: v.number(), pendingRequests: v.number() })),
+  }),
+});
+
+export const activateEdition = endpoint({
+  ...ofEdition,
+  method: 'PUT',
+  path: '/admin/editions/{editionId}/activation',
+  summary: 'Make this the edition that every device shows',
+});
+
+export const deactivateEdition = endpoint({
+  ...ofEdition,
+  method: 'DELETE',
+  path: '/admin/editions/{editionId}/activation',
+  summary: 'Leave no edition active',
+});

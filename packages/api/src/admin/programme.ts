@@ -1,0 +1,174 @@
+import { RoomInput, SessionInput, SpeakerInput } from '@conference/domain/organising/programme-input';
+import { DraftChange } from '@conference/domain/organising/review';
+import { Room, Session, Speaker } from '@conference/domain/programme/records';
+import { Id, Instant } from '@conference/domain/schema';
+import * as v from 'valibot';
+import { endpoint } from '../endpoint';
+import { notFound, problem } from '../problem';
+import { MAX_PICTURE_BYTES, ofEdition } from './editions';
+import { editedMeanwhile, Version } from './versions';
+
+export const draftChanged = problem(409, 'draft_changed', 'The draft changed after it was reviewed.');
+
+const versioned = v.object({ version: Version });
+
+export const DraftSession = v.object({ ...Session.entries, ...versioned.entries });
+export type DraftSession = v.InferOutput<typeof DraftSession>;
+export const DraftSpeaker = v.object({ ...Speaker.entries, ...versioned.entries });
+export type DraftSpeaker = v.InferOutput<typeof DraftSpeaker>;
+export const DraftRoom = v.object({ ...Room.entries, ...versioned.entries });
+export type DraftRoom = v.InferOutput<typeof DraftRoom>;
+
+export const Draft = v.object({
+  sessions: v.array(DraftSession),
+  speakers: v.array(DraftSpeaker),
+  rooms: v.array(DraftRoom),
+});
+export type Draft = v.InferOutput<typeof Draft>;
+
+export const Review = v.object({
+  /** Of the whole draft. */
+  version: Version,
+  changes: v.array(DraftChange),
+  /** People who starred a session that has yet to end, and that is moved, cancelled or dropped. */
+  peopleTold: v.number(),
+});
+export type Review = v.InferOutput<typeof Review>;
+
+export const ReleaseSummary = v.object({
+  id: Id,
+  number: v.number(),
+  publishedAt: Instant,
+  sessions: v.number(),
+});
+export type ReleaseSummary = v.InferOutput<typeof ReleaseSummary>;
+
+const EDITION = '/admin/editions/{editionId}';
+const ofRecord = { ...ofEdition, params: v.object({ editionId: Id, id: Id }) } as const;
+const adding = { ...ofEdition, method: 'POST' } as const;
+const changing = { ...ofRecord, method: 'PUT', errors: [notFound, editedMeanwhile] } as const;
+const removing = { ...changing, method: 'DELETE', query: versioned } as const;
+
+export const getDraft = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: `${EDITION}/draft`,
+  summary: 'Read the draft programme',
+  output: Draft,
+});
+
+export const addSession = endpoint({
+  ...adding,
+  path: `${EDITION}/sessions`,
+  summary: 'Add a session to the draft',
+  body: SessionInput,
+  output: DraftSession,
+});
+
+export const changeSession = endpoint({
+  ...changing,
+  path: `${EDITION}/sessions/{id}`,
+  summary: 'Change a session of the draft',
+  body: v.intersect([SessionInput, versioned]),
+  output: DraftSession,
+});
+
+export const removeSession = endpoint({
+  ...removing,
+  path: `${EDITION}/sessions/{id}`,
+  summary: 'Remove a session from the draft',
+});
+
+export const addSpeaker = endpoint({
+  ...adding,
+  path: `${EDITION}/speakers`,
+  summary: 'Add a speaker to the draft',
+  body: SpeakerInput,
+  output: DraftSpeaker,
+});
+
+export const changeSpeaker = endpoint({
+  ...changing,
+  path: `${EDITION}/speakers/{id}`,
+  summary: 'Change a speaker of the draft',
+  body: v.object({ ...SpeakerInput.entries, ...versioned.entries }),
+  output: DraftSpeaker,
+});
+
+export const removeSpeaker = endpoint({
+  ...removing,
+  path: `${EDITION}/speakers/{id}`,
+  summary: 'Remove a speaker from the draft and from its sessions',
+});
+
+export const putSpeakerPhoto = endpoint({
+  ...ofRecord,
+  method: 'PUT',
+  path: `${EDITION}/speakers/{id}/photo`,
+  summary: "Set a speaker's photo from a PNG, JPEG or WebP file",
+  upload: { maxBytes: MAX_PICTURE_BYTES },
+});
+
+export const deleteSpeakerPhoto = endpoint({
+  ...ofRecord,
+  method: 'DELETE',
+  path: `${EDITION}/speakers/{id}/photo`,
+  summary: "Remove a speaker's photo",
+});
+
+export const addRoom = endpoint({
+  ...adding,
+  path: `${EDITION}/rooms`,
+  summary: 'Add a room, stand or service to the draft',
+  body: RoomInput,
+  output: DraftRoom,
+});
+
+export const changeRoom = endpoint({
+  ...changing,
+  path: `${EDITION}/rooms/{id}`,
+  summary: 'Change a room of the draft',
+  body: v.object({ ...RoomInput.entries, ...versioned.entries }),
+  output: DraftRoom,
+});
+
+export const removeRoom = endpoint({
+  ...removing,
+  path: `${EDITION}/rooms/{id}`,
+  summary: 'Remove a room from the draft. Its sessions stay, without a room',
+});
+
+export const getReview = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: `${EDITION}/review`,
+  summary: 'Compare the draft with the latest release, and count who would be told',
+  output: Review,
+});
+
+export const publishDraft = endpoint({
+  ...ofEdition,
+  method: 'POST',
+  path: `${EDITION}/releases`,
+  summary: "Publish the draft. With a review's `version`, only if it is still as reviewed",
+  body: v.partial(versioned),
+  output: ReleaseSummary,
+  errors: [notFound, draftChanged],
+});
+
+export const listReleases = endpoint({
+  ...ofEdition,
+  method: 'GET',
+  path: `${EDITION}/releases`,
+  summary: "List an edition's releases, latest first",
+  output: v.array(ReleaseSummary),
+});
+
+export const restoreRelease = endpoint({
+  ...ofRecord,
+  method: 'POST',
+  path: `${EDITION}/releases/{id}/restore`,
+  summary: 'Replace the draft with an earlier release, which can then be reviewed and published',
+  body: v.partial(versioned),
+  errors: [notFound, draftChanged],
+});
