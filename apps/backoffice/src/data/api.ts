@@ -2,7 +2,13 @@ import { createClient } from '@conference/api/client';
 import type { CallInput, Endpoint, Output } from '@conference/api/endpoint';
 import { isRefusal, Refusal, unauthorised } from '@conference/api/problem';
 import { MINUTE_MS } from '@conference/domain/time/interval';
-import { QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { currentLanguage } from './language';
 import { token } from './sign-in';
 
@@ -55,7 +61,21 @@ export function readAfresh<E extends Endpoint>(endpoint: E, input?: InputOf<E>):
   });
 }
 
+const patched = new Set<string>();
+
+/** Writes a change's result into a reply that is too large to fetch again, which the next refresh then skips. */
+export function patchRead<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  patch: (read: Output<E>) => Output<E>,
+): void {
+  queries.setQueryData<Output<E>>(keyOf(endpoint, input), (read) => read && patch(read));
+  patched.add(hashKey(keyOf(endpoint, input)));
+}
+
 /** Reloads what is on screen after a change. The rest reloads when it is next shown. */
 export function refreshAll(): Promise<void> {
-  return queries.invalidateQueries();
+  const skipped = new Set(patched);
+  patched.clear();
+  return queries.invalidateQueries({ predicate: ({ queryHash }) => !skipped.has(queryHash) });
 }

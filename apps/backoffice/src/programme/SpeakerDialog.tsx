@@ -1,0 +1,72 @@
+import {
+  addSpeaker,
+  changeSpeaker,
+  deleteSpeakerPhoto,
+  type DraftSpeaker,
+  putSpeakerPhoto,
+  removeSpeaker,
+} from '@conference/api/admin/programme';
+import { SpeakerInput } from '@conference/domain/organising/programme-input';
+import { Textarea, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { call } from '../data/api';
+import { useEdition } from '../data/edition';
+import { useMessages } from '../data/language';
+import { FormDialog } from '../forms/FormDialog';
+import { PictureField } from '../ui/PictureField';
+import { messages } from './messages';
+import { RemoveButton } from './RemoveButton';
+import { useDraftForm } from './use-draft-form';
+
+interface Props {
+  speaker?: DraftSpeaker;
+  sessions: number;
+  onClose: () => void;
+}
+
+export function SpeakerDialog({ speaker, sessions, onClose }: Props): ReactElement {
+  const t = useMessages(messages);
+  const params = { editionId: useEdition().id, id: speaker?.id ?? '' };
+  const form = useDraftForm({
+    list: 'speakers',
+    schema: SpeakerInput,
+    record: speaker,
+    blank: { name: '', organisation: '', bio: '' },
+    add: (request) => call(addSpeaker, request),
+    change: (request) => call(changeSpeaker, request),
+    onSaved: onClose,
+    labels: { name: t('name'), organisation: t('organisation'), bio: t('bio') },
+  });
+  const { getInputProps, values } = form.fields;
+  return (
+    <FormDialog
+      title={speaker ? t('editSpeaker') : t('addSpeaker')}
+      form={form}
+      onClose={onClose}
+      actions={
+        speaker && (
+          <RemoveButton
+            name={speaker.name}
+            effect={t('removeSpeakerEffect', { count: sessions })}
+            remove={() => call(removeSpeaker, { params, query: { version: values.version } })}
+            onRemoved={onClose}
+          />
+        )
+      }
+    >
+      <TextInput label={t('name')} data-autofocus {...getInputProps('name')} />
+      <TextInput label={t('organisation')} {...getInputProps('organisation')} />
+      <Textarea label={t('bio')} autosize minRows={4} maxRows={12} {...getInputProps('bio')} />
+      {speaker && (
+        <PictureField
+          label={t('photoUrl')}
+          url={speaker.photoUrl}
+          round
+          save={(file) =>
+            file ? call(putSpeakerPhoto, { params, file }) : call(deleteSpeakerPhoto, { params })
+          }
+        />
+      )}
+    </FormDialog>
+  );
+}

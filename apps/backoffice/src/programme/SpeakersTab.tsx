@@ -1,0 +1,69 @@
+import type { DraftSpeaker } from '@conference/api/admin/programme';
+import { Avatar, Group } from '@mantine/core';
+import { MicVocal } from 'lucide-react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useMessages } from '../data/language';
+import { type Column, DataTable } from '../ui/DataTable';
+import { EmptyState } from '../ui/EmptyState';
+import { SearchField } from '../ui/SearchField';
+import type { IndexedDraft } from './draft';
+import { messages } from './messages';
+import { SpeakerDialog } from './SpeakerDialog';
+import { Toolbar } from './Toolbar';
+import { countSessions, sortByName } from './usage';
+import { useSearch } from './use-search';
+
+function textOf({ name, organisation }: DraftSpeaker): string {
+  return `${name} ${organisation}`;
+}
+
+function nameCell({ name, photoUrl }: DraftSpeaker): ReactElement {
+  return (
+    <Group component="span" gap="sm" wrap="nowrap">
+      <Avatar component="span" src={photoUrl} name={name} alt="" size={32} aria-hidden />
+      {name}
+    </Group>
+  );
+}
+
+export function SpeakersTab({ draft: { speakers, sessions } }: { draft: IndexedDraft }): ReactElement {
+  const t = useMessages(messages);
+  const [query, setQuery] = useState('');
+  const [open, setOpen] = useState<DraftSpeaker | 'new'>();
+  const counts = useMemo(() => countSessions(sessions), [sessions]);
+  const sorted = useMemo(() => sortByName(speakers), [speakers]);
+  const shown = useSearch(sorted, query, textOf);
+  // The draft's own record, so that the dialog shows a photo as soon as it is stored.
+  const speaker = typeof open === 'object' ? (speakers.find(({ id }) => id === open.id) ?? open) : undefined;
+
+  const columns: Column<DraftSpeaker>[] = [
+    { header: t('name'), width: 'minmax(12rem, 1fr)', cell: nameCell },
+    { header: t('organisation'), width: 'minmax(10rem, 1fr)', cell: ({ organisation }) => organisation },
+    { header: t('sessions'), width: '6rem', cell: ({ id }) => counts.get(id) ?? 0 },
+  ];
+  return (
+    <>
+      <Toolbar addLabel={t('addSpeaker')} onAdd={() => setOpen('new')}>
+        <SearchField label={t('searchSpeakers')} value={query} onChange={setQuery} />
+      </Toolbar>
+      {speakers.length === 0 ? (
+        <EmptyState icon={MicVocal} title={t('noSpeakers')} text={t('comeWithFile')} />
+      ) : (
+        <DataTable
+          label={t('speakers')}
+          items={shown}
+          columns={columns}
+          keyOf={({ id }) => id}
+          onOpen={setOpen}
+        />
+      )}
+      {open && (
+        <SpeakerDialog
+          speaker={speaker}
+          sessions={counts.get(speaker?.id ?? '') ?? 0}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </>
+  );
+}

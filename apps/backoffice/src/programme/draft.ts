@@ -1,0 +1,64 @@
+import { type Draft, type DraftSession, getDraft } from '@conference/api/admin/programme';
+import { notFound, Refusal } from '@conference/api/problem';
+import { type Interval, intervalOf } from '@conference/domain/time/interval';
+import { wallClock } from '@conference/domain/time/zone';
+import { patchRead, readAfresh } from '../data/api';
+import { findClashes } from './clashes';
+
+export interface Entry extends Interval {
+  session: DraftSession;
+  /** The date of its start at the venue. */
+  day: string;
+}
+
+/** A draft with what the tables and the grid look up in it. */
+export interface IndexedDraft extends Draft {
+  /** By start time. */
+  entries: Entry[];
+  days: string[];
+  /** Of rooms and speakers, by id. */
+  names: Map<string | null, string>;
+  clashes: ReturnType<typeof findClashes>;
+}
+
+export function indexDraft(draft: Draft, timeZone: string): IndexedDraft {
+  const entries = draft.sessions
+    .map((session) => {
+      const interval = intervalOf(session);
+      return { ...interval, session, day: wallClock(interval.startMs, timeZone).date };
+    })
+    .sort((a, b) => a.startMs - b.startMs);
+  return {
+    ...draft,
+    entries,
+    days: [...new Set(entries.map(({ day }) => day))],
+    names: new Map([...draft.rooms, ...draft.speakers].map(({ id, name }) => [id, name])),
+    clashes: findClashes(entries),
+  };
+}
+
+type RecordIn<List extends keyof Draft> = Draft[List][number];
+
+/** Puts a record that the server has just saved into the draft on screen. */
+export function showSaved<List extends keyof Draft>(
+  editionId: string,
+  list: List,
+  saved: RecordIn<List>,
+): void {
+  patchRead(getDraft, { params: { editionId } }, (draft) => {
+    const records: RecordIn<List>[] = draft[list];
+    const index = records.findIndex(({ id }) => id === saved.id);
+    return { ...draft, [list]: index < 0 ? [...records, saved] : records.with(index, saved) };
+  });
+}
+
+export async function readLatest<List extends keyof Draft>(
+  editionId: string,
+  list: List,
+  id: string | undefined,
+): Promise<RecordIn<List>> {
+  const records: RecordIn<List>[] = (await readAfresh(getDraft, { params: { editionId } }))[list];
+  const latest = records.find((record) => record.id === id);
+  if (!latest) throw new Refusal(notFound);
+  return latest;
+}

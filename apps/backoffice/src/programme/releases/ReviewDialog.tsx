@@ -1,0 +1,60 @@
+import { getReview, publishDraft, type Review } from '@conference/api/admin/programme';
+import { Button, Group, Stack } from '@mantine/core';
+import { CircleCheck } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { call, useRead } from '../../data/api';
+import { useEdition, useEditionParams } from '../../data/edition';
+import { useMessages } from '../../data/language';
+import { useAction } from '../../data/use-action';
+import { Dialog } from '../../ui/Dialog';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
+import { Working } from '../../ui/Working';
+import { ChangeTable } from './ChangeTable';
+import { messages } from './messages';
+
+function Audience({ review: { peopleTold } }: { review: Review }): ReactElement {
+  const t = useMessages(messages);
+  if (!useEdition().active) return <Notice>{t('notActive')}</Notice>;
+  if (peopleTold === 0) return <Notice>{t('nobodyTold')}</Notice>;
+  return <Notice tone="warning">{t('peopleTold', { count: peopleTold })}</Notice>;
+}
+
+export function ReviewDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useMessages(messages);
+  const params = useEditionParams();
+  const review = useRead(getReview, { params }, { staleTime: 0 });
+  const publishing = useAction((version: string) => call(publishDraft, { params, body: { version } }), {
+    done: t('published'),
+    refusals: { draft_changed: t('draftChanged') },
+  });
+  return (
+    <Dialog title={t('review')} size="xl" onClose={onClose}>
+      <Loaded query={review}>
+        {(read) =>
+          read.changes.length === 0 && !publishing.isPending ? (
+            <EmptyState icon={CircleCheck} title={t('nothingNew')} text={t('nothingNewText')} />
+          ) : (
+            <Stack>
+              {read.changes.length > 0 && <ChangeTable changes={read.changes} />}
+              <Audience review={read} />
+              {publishing.isPending ? (
+                <Working label={t('publishing')} />
+              ) : (
+                <Group gap="xs">
+                  <Button onClick={() => publishing.mutate(read.version, { onSuccess: onClose })}>
+                    {t('publish', { count: read.changes.length })}
+                  </Button>
+                  <Button variant="default" onClick={onClose}>
+                    {t('notYet')}
+                  </Button>
+                </Group>
+              )}
+            </Stack>
+          )
+        }
+      </Loaded>
+    </Dialog>
+  );
+}
