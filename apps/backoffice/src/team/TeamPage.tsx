@@ -1,9 +1,19 @@
+import { Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { messages } from '../app/messages';
 import { useMessages } from '../data/language';
 import { Page } from '../ui/Page';
+import { ApiTokens } from './ApiTokens';
+import { messages } from './messages';
+import { Organisers } from './Organisers';
 
 export default function TeamPage(): ReactElement {
   const t = useMessages(messages);
-  return <Page title={t('team')}>{null}</Page>;
+  return (
+    <Page title={t('team')}>
+      <Stack maw="50rem" gap="xl">
+        <Organisers />
+        <ApiTokens />
+      </Stack>
+    </Page>
+  );
 }

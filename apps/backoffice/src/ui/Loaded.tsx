@@ -1,5 +1,5 @@
 import { Button, Skeleton, Stack, VisuallyHidden } from '@mantine/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryObserverBaseResult } from '@tanstack/react-query';
 import { CircleAlert, WifiOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { type Refusals, useExplanation } from '../data/failures';
@@ -20,7 +20,7 @@ export function Loading(): ReactElement {
 }
 
 interface Props<Data> {
-  query: UseQueryResult<Data>;
+  query: Pick<QueryObserverBaseResult<Data>, 'data' | 'error' | 'isError' | 'isPaused' | 'refetch'>;
   refusals?: Refusals;
   children: (data: Data) => ReactNode;
 }

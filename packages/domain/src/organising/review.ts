@@ -79,3 +79,9 @@ export function reviewDraft(released: ProgrammeContent, draft: ProgrammeContent)
     DraftChange.entries.record.options.indexOf(record) * 10 + DraftChange.entries.kind.options.indexOf(kind);
   return changes.sort((a, b) => rank(a) - rank(b));
 }
+
+/** Whether those who starred the session need to hear of this change. */
+export function concernsStarrers({ kind, before, after }: DraftChange, now: number): boolean {
+  if (kind === 'added' || kind === 'edited') return false;
+  return [before, after].some((placement) => placement && Date.parse(placement.end) > now);
+}

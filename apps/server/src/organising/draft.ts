@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import type { Draft } from '@conference/api/admin/programme';
+import { invalid, Refusal } from '@conference/api/problem';
+import { RoomInput, SessionInput, SpeakerInput } from '@conference/domain/organising/programme-input';
+import type { Edition, ProgrammeContent, Room, Session, Speaker } from '@conference/domain/programme/records';
+import { zonedIso } from '@conference/domain/time/zone';
+import type { Records } from './records';
+import { expectVersion, found, versionOfFields } from './versions';
+
+/** What differs between sessions, speakers and rooms. */
+export interface Kind<Item extends { id: string }, Input> {
+  name: 'session' | 'speaker' | 'room';
+  fields: object;
+  listIn: (draft: ProgrammeContent) => Item[];
+  nameOf: (item: Item) => string;
+  /** The fields that no form sets. */
+  fresh: (edition: Edition) => Omit<Item, keyof Input | 'id'>;
+  check?: (input: Input, draft: ProgrammeContent, edition: Edition) => Input;
+  /** Takes a removed record out of a session that refers to it. */
+  detach?: (session: Session, id: string) => Session;
+}
+
+function checkSession(input: SessionInput, draft: ProgrammeContent, { timezone }: Edition): SessionInput {
+  const speakers = new Set(draft.speakers.map(({ id }) => id));
+  const fields: Record<string, string> = {};
+  if (input.roomId && !draft.rooms.some(({ id }) => id === input.roomId)) fields.roomId = 'No longer exists';
+  if (!input.speakerIds.every((id) => speakers.has(id))) fields.speakerIds = 'No longer exists';
+  if (Object.keys(fields).length > 0) throw new Refusal(invalid, { fields });
+  return {
+    ...input,
+    start: zonedIso(Date.parse(input.start), timezone),
+    end: zonedIso(Date.parse(input.end), timezone),
+    speakerIds: [...new Set(input.speakerIds)],
+  };
+}
+
+export const SESSION: Kind<Session, SessionInput> = {
+  name: 'session',
+  fields: SessionInput.entries,
+  listIn: ({ sessions }) => sessions,
+  nameOf: ({ title }) => title,
+  fresh: ({ id }) => ({ editionId: id, sourceId: null }),
+  check: checkSession,
+};
+
+export const SPEAKER: Kind<Speaker, SpeakerInput> = {
+  name: 'speaker',
+  fields: SpeakerInput.entries,
+  listIn: ({ speakers }) => speakers,
+  nameOf: ({ name }) => name,
+  fresh: () => ({ photoUrl: null }),
+  detach: (session, id) => ({ ...session, speakerIds: session.speakerIds.filter((other) => other !== id) }),
+};
+
+export const ROOM: Kind<Room, RoomInput> = {
+  name: 'room',
+  fields: RoomInput.entries,
+  listIn: ({ rooms }) => rooms,
+  nameOf: ({ name }) => name,
+  fresh: ({ id }) => ({ editionId: id, floor: null, lon: null, lat: null }),
+  check: (room) => ({ ...room, service: room.kind === 'service' ? (room.service ?? 'other') : null }),
+  detach: (session, id) => (session.roomId === id ? { ...session, roomId: null } : session),
+};
+
+function versioned<Item extends object>(
+  { fields }: { fields: object },
+  item: Item,
+): Item & { version: string } {
+  return { ...item, version: versionOfFields(item, fields) };
+}
+
+export async function readVersionedDraft(records: Records, edition: Edition): Promise<Draft> {
+  const { sessions, speakers, rooms } = await records.readDraft(edition.id);
+  return {
+    sessions: sessions.map((session) => versioned(SESSION, session)),
+    speakers: speakers.map((speaker) => versioned(SPEAKER, speaker)),
+    rooms: rooms.map((room) => versioned(ROOM, room)),
+  };
+}
+
+export async function addRecord<Item extends { id: string }, Input>(
+  records: Records,
+  edition: Edition,
+  kind: Kind<Item, Input>,
+  input: Input,
+): Promise<Item & { version: string }> {
+  const draft = await records.readDraft(edition.id);
+  const checked = kind.check?.(input, draft, edition) ?? input;
+  const item = { ...kind.fresh(edition), ...checked, id: randomUUID() } as unknown as Item;
+  await records.saveDraft(edition.id, { ...draft, [`${kind.name}s`]: [...kind.listIn(draft), item] });
+  await records.audit(`${kind.name}.added`, kind.nameOf(item));
+  return versioned(kind, item);
+}
+
+async function changeRecord<Item extends { id: string }, Input>(
+  records: Records,
+  edition: Edition,
+  kind: Kind<Item, Input>,
+  id: string,
+  change: (old: Item, draft: ProgrammeContent) => Item,
+): Promise<Item & { version: string }> {
+  const draft = await records.readDraft(edition.id);
+  const list = kind.listIn(draft);
+  const old = found(list.find((item) => item.id === id));
+  const item = change(old, draft);
+  await records.saveDraft(edition.id, { ...draft, [`${kind.name}s`]: list.with(list.indexOf(old), item) });
+  await records.audit(`${kind.name}.changed`, kind.nameOf(item));
+  return versioned(kind, item);
+}
+
+export function editRecord<Item extends { id: string }, Input>(
+  records: Records,
+  edition: Edition,
+  kind: Kind<Item, Input>,
+  id: string,
+  { version, ...rest }: NoInfer<Input> & { version: string },
+): Promise<Item & { version: string }> {
+  const input = rest as Input;
+  return changeRecord(records, edition, kind, id, (old, draft) => {
+    expectVersion(versionOfFields(old, kind.fields), version);
+    return { ...old, ...(kind.check?.(input, draft, edition) ?? input) };
+  });
+}
+
+export async function removeRecord<Item extends { id: string }, Input>(
+  records: Records,
+  edition: Edition,
+  kind: Kind<Item, Input>,
+  { id, version }: { id: string; version: string },
+): Promise<void> {
+  const draft = await records.readDraft(edition.id);
+  const old = found(kind.listIn(draft).find((item) => item.id === id));
+  expectVersion(versionOfFields(old, kind.fields), version);
+  await records.saveDraft(edition.id, {
+    ...draft,
+    sessions: draft.sessions.map((session) => kind.detach?.(session, id) ?? session),
+    [`${kind.name}s`]: kind.listIn(draft).filter((item) => item !== old),
+  });
+  await records.audit(`${kind.name}.removed`, kind.nameOf(old));
+}
+
+export async function setPhoto(
+  records: Records,
+  edition: Edition,
+  id: string,
+  picture?: Uint8Array,
+): Promise<void> {
+  const photoUrl = picture ? await records.storePicture(picture) : null;
+  await changeRecord(records, edition, SPEAKER, id, (speaker) => ({ ...speaker, photoUrl }));
+}
