@@ -14,7 +14,7 @@ export interface Matches {
   unmatchedShapes: string[];
 }
 
-const GENERIC_WORDS = /\b(?:room|sala|salle|saal|raum|aula|stand|booth)\b/g;
+const GENERIC_WORDS = /\b(?:room|sala|salle|saal|raum|aula)\b/g;
 
 /** "Sala 1.A" and "sala 1-a" are one name, but "1.11" and "11.1" are two. */
 function exactKey(name: string): string {
