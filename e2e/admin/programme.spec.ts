@@ -50,7 +50,7 @@ test('dragging moves a session and shows the clash that it makes', async ({ page
   const { x, y, width } = await block.boundingBox();
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();
-  await page.mouse.move(x + 40 + width, y + 80, { steps: 5 });
+  await page.mouse.move(x + 40 + width, y + 68, { steps: 5 });
   await page.mouse.up();
   await expect(block).toHaveAccessibleName(/09:30–10:15 Room clash/);
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -23,6 +23,17 @@ body {
   min-height: 2.75rem;
 }
 
+.mantine-Button-root {
+  height: auto;
+  max-width: 100%;
+}
+
+.mantine-Button-label {
+  padding-block: 0.375rem;
+  line-height: 1.2;
+  white-space: normal;
+}
+
 .mantine-Modal-close,
 .mantine-ActionIcon-root {
   min-width: 2.75rem;
@@ -53,7 +64,6 @@ body {
   font-size: 1.125rem;
 }
 
-.mantine-Alert-title,
-.mantine-Alert-message {
+.mantine-Notification-description {
   color: var(--ink);
 }

@@ -9,6 +9,7 @@ export const messages = defineMessages({
     rateLimited: 'Too many attempts. Wait a little and try again.',
     editedMeanwhile: 'Someone else has just changed this. Look at it again, then retry.',
     unreachable: 'The server did not answer. Check your connection and try again.',
+    dismiss: 'Dismiss',
   },
   es: {
     invalid: 'Hay algún dato que no es válido. Revísalo y vuelve a intentarlo.',
@@ -18,6 +19,7 @@ export const messages = defineMessages({
     rateLimited: 'Demasiados intentos. Espera un poco y vuelve a intentarlo.',
     editedMeanwhile: 'Otra persona acaba de cambiar esto. Revísalo y vuelve a intentarlo.',
     unreachable: 'El servidor no ha respondido. Comprueba la conexión y vuelve a intentarlo.',
+    dismiss: 'Cerrar el aviso',
   },
   ca: {
     invalid: 'Hi ha alguna dada que no és vàlida. Revisa-la i torna-ho a provar.',
@@ -27,5 +29,6 @@ export const messages = defineMessages({
     rateLimited: 'Massa intents. Espera una mica i torna-ho a provar.',
     editedMeanwhile: 'Una altra persona acaba de canviar això. Revisa-ho i torna-ho a provar.',
     unreachable: 'El servidor no ha respost. Comprova la connexió i torna-ho a provar.',
+    dismiss: 'Tanca l’avís',
   },
 });

@@ -2,6 +2,8 @@ import { notifications } from '@mantine/notifications';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { refreshAll } from './api';
 import { type Refusals, useExplanation } from './failures';
+import { useMessages } from './language';
+import { messages } from './messages';
 
 interface ActionOptions {
   /** Said once the action has succeeded. */
@@ -19,10 +21,12 @@ export function useAction<Input = void, Result = unknown>(
   { done, refusals }: ActionOptions = {},
 ): UseMutationResult<Result, Error, Input> {
   const explain = useExplanation(refusals);
+  const closeButtonProps = { 'aria-label': useMessages(messages)('dismiss') };
   return useMutation({
     mutationFn: act,
     onSuccess: () => void (done && sayDone(done)),
-    onError: (error) => void notifications.show({ message: explain(error), color: 'red', autoClose: false }),
+    onError: (error) =>
+      void notifications.show({ message: explain(error), color: 'red', autoClose: false, closeButtonProps }),
     onSettled: refreshAll,
   });
 }

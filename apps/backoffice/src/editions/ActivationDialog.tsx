@@ -36,7 +36,7 @@ export function ActivationDialog({ act, onClose }: Props): ReactElement {
     ...(outgoing
       ? [
           t('effectHistory', { name: outgoing.name, count: outgoing.favourites }),
-          t('effectRequests', { count: outgoing.pendingRequests }),
+          outgoing.pendingRequests > 0 && t('effectRequests', { count: outgoing.pendingRequests }),
           activating && t('effectOptIn'),
         ]
       : []),

@@ -17,7 +17,7 @@ const WHERE: Record<ChecklistStep, string> = {
   privacyNotice: '/edition?tab=documents',
   terms: '/edition?tab=documents',
   accessibilityStatement: '/edition?tab=documents',
-  sessions: '/programme?tab=import',
+  sessions: '/programme',
   published: '/programme',
   roomsPlaced: '/venue',
   slots: '/meetings',

@@ -7,7 +7,8 @@ import { type WallClock, wallClock, zonedIso } from '@conference/domain/time/zon
  */
 export function instantAt({ date, time }: WallClock, timeZone: string): string | undefined {
   const asUtc = Date.parse(`${date}T${time}Z`);
-  if (Number.isNaN(asUtc)) return undefined;
+  // While its digits are typed, a year passes through 0002, 0020 and 0202.
+  if (Number.isNaN(asUtc) || asUtc < 0) return undefined;
   return [asUtc - DAY_MS, asUtc + DAY_MS]
     .map((nearby) => `${date}T${time}:00${zonedIso(nearby, timeZone).slice(19)}`)
     .find((iso) => {

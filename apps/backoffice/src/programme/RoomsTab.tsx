@@ -48,7 +48,7 @@ export function RoomsTab({ draft: { rooms, sessions } }: { draft: IndexedDraft }
         <SearchField label={t('searchRooms')} value={query} onChange={setQuery} />
       </Toolbar>
       {rooms.length === 0 ? (
-        <EmptyState icon={DoorOpen} title={t('noRooms')} text={t('comeWithFile')} />
+        <EmptyState icon={DoorOpen} title={t('noRooms')} text={t('addHere')} />
       ) : (
         <DataTable
           label={t('rooms')}

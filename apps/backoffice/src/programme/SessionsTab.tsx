@@ -37,7 +37,7 @@ function useColumns({ names, clashes }: IndexedDraft): Column<Entry>[] {
     {
       header: t('roomId'),
       width: 'minmax(7rem, 1fr)',
-      cell: ({ session }) => names.get(session.roomId) ?? '—',
+      cell: ({ session }) => names.get(session.roomId) ?? t('noRoom'),
     },
     {
       header: t('speakerIds'),

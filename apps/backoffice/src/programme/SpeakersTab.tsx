@@ -47,7 +47,7 @@ export function SpeakersTab({ draft: { speakers, sessions } }: { draft: IndexedD
         <SearchField label={t('searchSpeakers')} value={query} onChange={setQuery} />
       </Toolbar>
       {speakers.length === 0 ? (
-        <EmptyState icon={MicVocal} title={t('noSpeakers')} text={t('comeWithFile')} />
+        <EmptyState icon={MicVocal} title={t('noSpeakers')} text={t('addHere')} />
       ) : (
         <DataTable
           label={t('speakers')}

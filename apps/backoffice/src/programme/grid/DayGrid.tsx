@@ -16,7 +16,7 @@ import { RoomColumn } from './RoomColumn';
 import { useMove } from './use-move';
 
 const HOURS_WIDTH = 56;
-const COLUMN_WIDTH = 208;
+const COLUMN_WIDTH = 180;
 
 interface Props {
   draft: IndexedDraft;

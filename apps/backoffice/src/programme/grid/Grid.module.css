@@ -1,5 +1,5 @@
 .scroller {
-  height: max(22rem, calc(100dvh - 19rem));
+  height: max(22rem, calc(100dvh - 17.5rem));
   overflow: auto;
   scroll-padding: 3rem 0 0 3.5rem;
   border: 1px solid var(--line);

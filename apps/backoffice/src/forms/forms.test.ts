@@ -1,0 +1,69 @@
+import { Email, SignInCode } from '@conference/domain/accounts/credentials';
+import { EditionInput } from '@conference/domain/organising/edition-input';
+import { SessionInput } from '@conference/domain/organising/programme-input';
+import { wallClock } from '@conference/domain/time/zone';
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { expect, test } from 'vitest';
+import { fieldErrors, translateFieldError } from './field-errors';
+import { mergeEdits } from './merge';
+import { messages } from './messages';
+import { instantAt } from './wall-time';
+
+test.each([
+  ['2027-03-28', '01:59', '2027-03-28T01:59:00+01:00'],
+  ['2027-03-28', '02:30', undefined],
+  ['2027-03-28', '03:00', '2027-03-28T03:00:00+02:00'],
+  ['2027-10-31', '02:30', '2027-10-31T02:30:00+02:00'],
+  ['2027-10-31', '', undefined],
+  ['0002-10-31', '09:00', undefined],
+])('%s %s in Madrid is %s', (date, time, instant) => {
+  expect(instantAt({ date, time }, 'Europe/Madrid')).toBe(instant);
+});
+
+test('any time that a clock shows is read back as a time at which it shows that', () => {
+  const zones = fc.constantFrom('Europe/Madrid', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kathmandu');
+  fc.assert(
+    fc.property(fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2035, 0) }), zones, (ms, zone) => {
+      const clock = wallClock(ms, zone);
+      expect(wallClock(Date.parse(instantAt(clock, zone)), zone)).toEqual(clock);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test("a merge keeps both people's changes, and names the fields that both changed differently", () => {
+  const base = { title: 'A', room: 'r1', tags: ['x'], track: '' };
+  const mine = { ...base, title: 'Mine', tags: ['x', 'y'], track: 'Data' };
+  const theirs = { ...base, title: 'Theirs', room: 'r2', track: 'Data' };
+  expect(mergeEdits(base, mine, theirs)).toEqual({
+    merged: { ...mine, room: 'r2' },
+    theirChanges: ['title', 'room', 'track'],
+    contested: ['title'],
+  });
+});
+
+test("the schemas' errors each have a translation of their own", () => {
+  const t = messages('es');
+  const wordings = Object.values({
+    ...fieldErrors(EditionInput, {
+      name: '',
+      startDate: '',
+      endDate: '2027-02-31',
+      venueName: 'x'.repeat(201),
+      timezone: '',
+      accentColour: 'blue',
+    }),
+    ...fieldErrors(v.pick(SessionInput.pipe[0], ['title', 'start', 'track', 'tags']), {
+      title: ' ',
+      start: '',
+      track: '\0',
+      tags: Array(101).fill('x'),
+    }),
+    ...fieldErrors(v.object({ email: Email, code: SignInCode }), { email: 'x', code: 'x' }),
+  });
+  const translated = wordings.map((wording) => translateFieldError(wording, t));
+  expect(translated).toHaveLength(12);
+  expect(translated).not.toContain(t('notValid'));
+  expect(translated).toContain('Acórtalo a 200 caracteres.');
+});
