@@ -87,9 +87,11 @@ export function pinSource(
       const { id, name, kind, service } = place;
       const isNext = id === next?.id;
       const raised = isNext || id === selectedId || Boolean(soughtIds?.has(id));
+      // Stands are small and close together, and their pin already says what they are.
+      const short = kind === 'stand' && !raised ? name.replace(/^(?:e?stand|booth)\s+/i, '') : name;
       return point(positionOf(place), {
         id,
-        label: isNext ? `${name}\n${next.label}` : name,
+        label: isNext ? `${name}\n${next.label}` : short,
         image: `venue-${isNext ? 'next' : symbolOf(place)}${raised ? '-raised' : ''}`,
         raised,
         selected: id === selectedId,
