@@ -35,7 +35,7 @@ function layerElement(
 ): ReactElement {
   const Kind = { fill: sdk.FillLayer, line: sdk.LineLayer, circle: sdk.CircleLayer, symbol: sdk.SymbolLayer }[
     type
-  ] as ComponentType<Record<string, unknown>>;
+  ] as unknown as ComponentType<Record<string, unknown>>;
   const style = Object.fromEntries(
     Object.entries({ ...layout, ...paint }).map(([name, value]) => [
       name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase()),
