@@ -11,7 +11,8 @@ import { messages } from './messages';
 export function EditionSwitcher(): ReactElement | null {
   const t = useMessages(messages);
   const { data: editions = [] } = useRead(listEditions);
-  const shownId = useChosenEdition()?.id;
+  const shown = useChosenEdition();
+  const shownId = shown?.id;
   const [wantedId, setWantedId] = useState<string>();
   // Once shown, an edition stays: a colleague who activates another must not swap it under an open form.
   useEffect(() => void (shownId && chosenEditionId.set(shownId)), [shownId]);
@@ -21,15 +22,15 @@ export function EditionSwitcher(): ReactElement | null {
     chosenEditionId.set(id);
   }
 
-  if (!shownId) return null;
+  if (!shown) return null;
   return (
     <>
       <NativeSelect
-        label={t('workingOn')}
+        label={shown.active ? t('workingOnActive') : t('workingOnInactive')}
         value={shownId}
         data={editions.map(({ id, name, active }) => ({
           value: id,
-          label: active ? t('activeEdition', { name }) : name,
+          label: active && id !== shownId ? t('activeEdition', { name }) : name,
         }))}
         styles={{ input: { textOverflow: 'ellipsis' } }}
         onChange={({ currentTarget: { value } }) => (hasUnsavedText() ? setWantedId(value) : switchTo(value))}

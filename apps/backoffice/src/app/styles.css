@@ -60,6 +60,10 @@ body {
   font-weight: 600;
 }
 
+.mantine-Modal-content {
+  border: 1px solid var(--line);
+}
+
 .mantine-Modal-title {
   font-size: 1.125rem;
 }

@@ -31,11 +31,12 @@ function blankSession({ startDate: date, timezone }: Edition): SessionInput {
 
 interface Props {
   draft: IndexedDraft;
-  session?: DraftSession;
+  subject: DraftSession | 'new';
   onClose: () => void;
 }
 
-export function SessionDialog({ draft, session, onClose }: Props): ReactElement {
+export function SessionDialog({ draft, subject, onClose }: Props): ReactElement {
+  const session = subject === 'new' ? undefined : subject;
   const t = useMessages(messages);
   const edition = useEdition();
   const formats = useFormats(edition.timezone);

@@ -111,13 +111,7 @@ export function SessionsTab({ draft }: { draft: IndexedDraft }): ReactElement {
           </Text>
         </>
       )}
-      {open && (
-        <SessionDialog
-          draft={draft}
-          session={open === 'new' ? undefined : open}
-          onClose={() => setOpen(undefined)}
-        />
-      )}
+      {open && <SessionDialog draft={draft} subject={open} onClose={() => setOpen(undefined)} />}
     </>
   );
 }

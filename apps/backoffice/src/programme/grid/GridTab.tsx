@@ -39,13 +39,7 @@ export function GridTab({ draft }: { draft: IndexedDraft }): ReactElement {
         {clashing > 0 && <Status tone="danger">{t('clashCount', { count: clashing })}</Status>}
       </Toolbar>
       {date ? <DayGrid key={date} draft={draft} date={date} onOpen={setOpen} /> : <NoSessions />}
-      {open && (
-        <SessionDialog
-          draft={draft}
-          session={open === 'new' ? undefined : open}
-          onClose={() => setOpen(undefined)}
-        />
-      )}
+      {open && <SessionDialog draft={draft} subject={open} onClose={() => setOpen(undefined)} />}
     </>
   );
 }

@@ -60,7 +60,8 @@ export function RoomColumn({ draft, day, column, style, move, hintId, handlersFo
               {...handlersFor(entry)}
             >
               <span>
-                {time(start)}–{time(end)} {note && <Status tone="danger">{t(note)}</Status>}
+                {lanes > 1 ? time(start) : `${time(start)}–${time(end)}`}{' '}
+                {note && <Status tone="danger">{t(note)}</Status>}
               </span>
               <b>{title}</b>
             </Box>

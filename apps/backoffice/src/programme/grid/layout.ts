@@ -3,7 +3,7 @@ import { HOUR_MS, type Interval, MINUTE_MS } from '@conference/domain/time/inter
 import { wallClock } from '@conference/domain/time/zone';
 import type { Entry } from '../draft';
 
-export const PIXELS_PER_MINUTE = 1.6;
+export const PIXELS_PER_MINUTE = 1.8;
 export const STEP_MS = 5 * MINUTE_MS;
 
 /** More sessions side by side would be too narrow to read. The rest are counted, and found in the table. */

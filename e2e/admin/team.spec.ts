@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+import { button, enterCode, signIn } from './steps';
+
+test('a wrong code says what to do', async ({ page, office }) => {
+  await page.goto(`${office.url}/admin/`);
+  await enterCode(page, '000000');
+  await expect(page.getByRole('alert')).toContainText('ask for a new one');
+});
+
+test('an organiser invites and removes a colleague, and signs out', async ({ page, office }) => {
+  const dialog = page.getByRole('dialog');
+  await signIn(page, `${office.url}/admin/team`);
+  await button(page, 'Invite an organiser').click();
+  await dialog.getByLabel('E-mail address').fill('Pau@Example.org');
+  await button(dialog, 'Invite').click();
+  await expect(page.getByRole('listitem')).toHaveText([/marta@example.org \(you\)/, /pau@example.org/]);
+
+  await button(page, 'Remove').click();
+  await expect(dialog).toContainText('They lose access');
+  await button(dialog, 'Remove').click();
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+
+  await button(page, /Sign out/).click();
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.getItem('backoffice.token'))).toBeNull();
+});
