@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { Id, Instant, OptionalText } from '../schema';
 import { TimeZone } from '../time/zone';
+import type { Edition } from './records';
+import type { Entry } from './timetable';
 
 /** Enough of a starred session to list it after a release drops it or a new edition begins. */
 export const KeptSession = v.object({
@@ -22,3 +24,9 @@ export const Favourite = v.object({
   session: KeptSession,
 });
 export type Favourite = v.InferOutput<typeof Favourite>;
+
+export function keepSession({ session, room }: Entry, edition: Edition): KeptSession {
+  const { title, start, end } = session;
+  const { id: editionId, name: editionName, timezone } = edition;
+  return { title, start, end, roomName: room?.name ?? '', editionId, editionName, timezone };
+}

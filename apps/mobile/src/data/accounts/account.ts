@@ -1,0 +1,56 @@
+import type { AccountType, Profile } from '@conference/domain/accounts/profile';
+import { readSetting, setting } from '../settings';
+import type { Store } from '../store/store';
+import { type Change, defineTable, DEVICE, put } from '../store/tables';
+
+/** Owns the stars of someone who has not signed in. */
+export const GUEST = 'guest';
+
+export interface Account {
+  /** The server's user id, so a user cannot be stored twice. It owns all of the account's records. */
+  id: string;
+  type: AccountType;
+  displayName: string;
+  email: string;
+  /** Names the token in secure storage. The token itself is never stored here. */
+  sessionTokenRef: string;
+  lastUsedAt: number;
+  /** The server refused its token. Its data and queue wait for the next sign-in. */
+  needsSignIn: boolean;
+}
+
+export const accounts = defineTable<Account>('account');
+
+/** Each account's own profile, under the key `me`. */
+export const ownProfile = defineTable<Profile>('profile');
+
+export function storedAccounts(store: Store): Account[] {
+  return [...store.rows(accounts, DEVICE).values()];
+}
+
+export function signedInAccounts(store: Store): Account[] {
+  return storedAccounts(store).filter((account) => !account.needsSignIn);
+}
+
+export function accountById(store: Store, id: string): Account | undefined {
+  return store.rows(accounts, DEVICE).get(id);
+}
+
+export function activeAccount(store: Store): Account | undefined {
+  return accountById(store, readSetting(store, 'activeAccountId') ?? '');
+}
+
+/** Whose stars and meetings are on the screen. */
+export function activeOwner(store: Store): string {
+  return activeAccount(store)?.id ?? GUEST;
+}
+
+export function activation(account: Account): Change[] {
+  return [put(accounts, DEVICE, account.id, { ...account, lastUsedAt: Date.now() }), setting('activeAccountId', account.id)];
+}
+
+/** Local and immediate, so it works offline. */
+export function switchAccount(store: Store, id: string): void {
+  const account = accountById(store, id);
+  if (account) void store.write(activation(account));
+}

@@ -1,0 +1,29 @@
+import { host } from '../platform/host/host';
+import { secrets } from '../platform/secrets/secrets';
+import { storage } from '../platform/storage/storage';
+import { type AuthClient, serverAuthClient } from './accounts/auth-client';
+import { Server } from './server/server';
+import { openDisk } from './store/disk';
+import { Store } from './store/store';
+import { Sync } from './sync/sync';
+
+/** The running app below its screens. Screens read `store`; `sync` fills it from `server`. */
+export interface Runtime {
+  store: Store;
+  server: Server;
+  sync: Sync;
+  auth: AuthClient;
+}
+
+export interface RuntimeOptions {
+  serverUrl?: string;
+  auth?: AuthClient;
+}
+
+export function createRuntime({ serverUrl = host.serverUrl, auth }: RuntimeOptions = {}): Runtime {
+  const store = new Store((onChangeElsewhere) =>
+    openDisk({ storage, multiInstance: host.sharesStore, onChangeElsewhere }),
+  );
+  const server = new Server(serverUrl, store, secrets);
+  return { store, server, sync: new Sync(store, server), auth: auth ?? serverAuthClient(server.anonymous) };
+}

@@ -1,0 +1,75 @@
+import { type Client, createClient, Unreachable } from '@conference/api/client';
+import { isRefusal, unauthorised } from '@conference/api/problem';
+import { createStore } from 'zustand/vanilla';
+import type { Secrets } from '../../platform/secrets/types';
+import { accountById, accounts } from '../accounts/account';
+import { languageOf } from '../settings';
+import type { Store } from '../store/store';
+import { DEVICE, put } from '../store/tables';
+
+type Call = (...args: unknown[]) => Promise<unknown>;
+
+/** The way to our server. Every call through it keeps `status` current. */
+export class Server {
+  readonly url: string;
+  readonly secrets: Secrets;
+  readonly status = createStore(() => ({ offline: false }));
+  readonly anonymous: Client;
+
+  private readonly store: Store;
+  private readonly tokens = new Map<string, string>();
+
+  constructor(url: string, store: Store, secrets: Secrets) {
+    this.url = url;
+    this.store = store;
+    this.secrets = secrets;
+    this.anonymous = this.withToken(undefined);
+  }
+
+  /** Calls as a stored account. A 401 sends that account, and no other, back to Sign-in. */
+  as(accountId: string): Client {
+    const call: Call = async (...args) => {
+      const tokenRef = accountById(this.store, accountId)?.sessionTokenRef;
+      if (!tokenRef) throw new Unreachable('The account is not on this device');
+      try {
+        const reply = await (this.withToken(await this.token(tokenRef)).call as Call)(...args);
+        // A reply that outlived its sign-in must not write that account's data back.
+        if (!accountById(this.store, accountId)) throw new Unreachable('The account signed out meanwhile');
+        return reply;
+      } catch (error) {
+        const account = accountById(this.store, accountId);
+        if (isRefusal(error, unauthorised) && account?.sessionTokenRef === tokenRef) {
+          await this.store.write([put(accounts, DEVICE, accountId, { ...account, needsSignIn: true })]);
+        }
+        throw error;
+      }
+    };
+    return { call } as Client;
+  }
+
+  withToken(token: string | undefined): Client {
+    const client = createClient({ serverUrl: this.url, token: () => token, language: () => languageOf(this.store) });
+    const call: Call = async (...args) => {
+      try {
+        const reply = await (client.call as Call)(...args);
+        this.setOffline(false);
+        return reply;
+      } catch (error) {
+        this.setOffline(error instanceof Unreachable);
+        throw error;
+      }
+    };
+    return { call } as Client;
+  }
+
+  /** Rejects when secure storage cannot be read, so that no call goes out bare and earns a 401. */
+  async token(tokenRef: string): Promise<string | undefined> {
+    const token = this.tokens.get(tokenRef) ?? (await this.secrets.read(tokenRef));
+    if (token) this.tokens.set(tokenRef, token);
+    return token;
+  }
+
+  setOffline(offline: boolean): void {
+    if (offline !== this.status.getState().offline) this.status.setState({ offline });
+  }
+}

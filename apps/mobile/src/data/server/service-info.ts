@@ -1,0 +1,25 @@
+import { getServiceInfo, type ServiceInfo } from '@conference/api/service';
+import { compare, validate } from 'compare-versions';
+import { host } from '../../platform/host/host';
+import { useRows } from '../store/hooks';
+import { defineTable, DEVICE } from '../store/tables';
+import type { SyncTask } from '../sync/task';
+
+const serviceInfo = defineTable<ServiceInfo>('service');
+
+export const syncServiceInfo: SyncTask = {
+  name: 'service',
+  scope: 'device',
+  async run({ store, client }) {
+    await store.replaceRows(serviceInfo, DEVICE, new Map([['info', await client.call(getServiceInfo)]]));
+  },
+};
+
+export function useServiceInfo(): ServiceInfo | undefined {
+  return useRows(serviceInfo, DEVICE).get('info');
+}
+
+export function useNeedsUpdate(): boolean {
+  const minimum = useServiceInfo()?.minAppVersion;
+  return minimum !== undefined && validate(minimum) && compare(host.appVersion, minimum, '<');
+}

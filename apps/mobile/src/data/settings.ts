@@ -1,0 +1,28 @@
+import { bestLanguage, type Language } from '@conference/domain/languages';
+import { host } from '../platform/host/host';
+import type { Store } from './store/store';
+import { type Change, defineTable, DEVICE, put } from './store/tables';
+
+export interface DeviceSettings {
+  activeAccountId?: string;
+  /** Set once someone has passed the first screen without an account. */
+  browsing?: boolean;
+  /** Absent while the app follows the device's language. */
+  language?: Language;
+}
+
+const settings = defineTable<DeviceSettings[keyof DeviceSettings]>('setting');
+
+export function readSetting<Name extends keyof DeviceSettings>(store: Store, name: Name): DeviceSettings[Name] {
+  return store.rows(settings, DEVICE).get(name) as DeviceSettings[Name];
+}
+
+export function setting<Name extends keyof DeviceSettings>(name: Name, value: DeviceSettings[Name]): Change {
+  return put(settings, DEVICE, name, value);
+}
+
+let deviceLanguage: Language | undefined;
+
+export function languageOf(store: Store): Language {
+  return readSetting(store, 'language') ?? (deviceLanguage ??= bestLanguage(host.preferredLanguages()));
+}

@@ -1,0 +1,80 @@
+import { createRxDatabase, type RxCollection, type RxStorage } from 'rxdb/plugins/core';
+
+export type Shelf = 'records' | 'snapshots';
+
+/** One stored value. An empty `json` removes it. */
+export interface Document {
+  id: string;
+  accountId: string;
+  json: string;
+}
+
+/** The RxDB database, as the store needs it. */
+export interface Disk {
+  readRecords(): Promise<Document[]>;
+  readSnapshot(id: string): Promise<Document | undefined>;
+  snapshotIdsOf(accountId: string): Promise<string[]>;
+  write(shelf: Shelf, documents: Document[]): Promise<void>;
+  /** Drops what removals left behind. */
+  compact(): Promise<void>;
+  close(): Promise<unknown>;
+}
+
+export interface DiskOptions {
+  storage: RxStorage<unknown, unknown>;
+  multiInstance: boolean;
+  onChangeElsewhere(shelf: Shelf, document: Document): void;
+}
+
+const schema = {
+  version: 0,
+  primaryKey: 'id',
+  type: 'object',
+  properties: { id: { type: 'string', maxLength: 250 }, accountId: { type: 'string' }, json: { type: 'string' } },
+  required: ['id', 'accountId', 'json'],
+} as const;
+
+/** Hermes has no `crypto`. RxDB only hashes the schema with this, to see whether it changed. */
+async function hashFunction(input: unknown): Promise<string> {
+  let hash = 0x811c9dc5;
+  for (const character of String(input)) hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193);
+  return (hash >>> 0).toString(16);
+}
+
+export async function openDisk({ storage, multiInstance, onChangeElsewhere }: DiskOptions): Promise<Disk> {
+  const database = await createRxDatabase({ name: 'conference', storage, multiInstance, hashFunction });
+  let shelves: Record<Shelf, RxCollection<Document>>;
+  try {
+    shelves = await database.addCollections({ records: { schema }, snapshots: { schema } });
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+
+  database.eventBulks$.subscribe(({ collectionName, events, databaseToken }) => {
+    if (databaseToken === database.token || !collectionName || !(collectionName in shelves)) return;
+    for (const { documentData } of events) onChangeElsewhere(collectionName as Shelf, documentData);
+  });
+
+  // Reads go to the storage itself: the store has its own copy, and RxDB's query cache would keep a second.
+  async function readAll(collection: RxCollection<Document>): Promise<Document[]> {
+    return (await collection.storageInstance.query(collection.find().getPreparedQuery())).documents;
+  }
+
+  return {
+    readRecords: () => readAll(shelves.records),
+    readSnapshot: async (id) => (await shelves.snapshots.storageInstance.findDocumentsById([id], false))[0],
+    snapshotIdsOf: async (accountId) =>
+      (await readAll(shelves.snapshots)).filter((document) => document.accountId === accountId).map(({ id }) => id),
+    async write(shelf, documents) {
+      const { error } = await shelves[shelf].bulkUpsert(
+        documents.map((document) => ({ ...document, _deleted: document.json === '' })),
+      );
+      if (error[0]) throw new Error(`Could not store ${error[0].documentId}: ${error[0].status}`);
+    },
+    async compact() {
+      await Promise.all(Object.values(shelves).map((collection) => collection.storageInstance.cleanup(0)));
+    },
+    close: () => database.close(),
+  };
+}

@@ -1,0 +1,17 @@
+/** What differs between running as a phone app and running in a browser tab. */
+export interface Host {
+  /** The server's origin. */
+  serverUrl: string;
+  appVersion: string;
+  /** The beginnings of links that lead into the app. */
+  linkPrefixes: string[];
+  /** True where several copies of the app can have the store open at once. */
+  sharesStore: boolean;
+  preferredLanguages(): readonly string[];
+  /** Runs the work while no other copy of the app runs work of that name. */
+  exclusively(name: string, work: () => Promise<void>): Promise<void>;
+  /** Calls back once what has been rendered is on the screen. */
+  afterPaint(work: () => void): void;
+  /** Tells the system, for screen readers, which language the app speaks. */
+  declareLanguage(tag: string): void;
+}

@@ -1,0 +1,141 @@
+import { fold } from '../text/fold';
+import { containsEveryTerm } from '../text/search';
+import type { Interval } from '../time/interval';
+import { type WallClock, wallClock } from '../time/zone';
+import type { Edition, Room, SessionOutline, SpeakerOutline } from './records';
+import type { Outline } from './release';
+
+/** A session with its times worked out in the edition's zone. */
+export interface Entry extends Interval {
+  session: SessionOutline;
+  from: WallClock;
+  to: WallClock;
+  room: Room | undefined;
+}
+
+export interface ProgrammeFilter {
+  demos: boolean;
+  /** Ignored while there are search terms, since a search covers all days. */
+  day: string;
+  track: string | undefined;
+  roomId: string | undefined;
+  terms: readonly string[];
+}
+
+function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  const map = new Map<string, Item>();
+  for (const item of items) map.set(item.id, item);
+  return map;
+}
+
+function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** The order is total, so a row stays in its place whether the release came whole or as a difference. */
+function compareEntries(a: Entry, b: Entry): number {
+  return (
+    a.startMs - b.startMs ||
+    compareText(a.room?.name ?? '', b.room?.name ?? '') ||
+    compareText(a.session.id, b.session.id)
+  );
+}
+
+/** A release arranged for reading. What only some screens need is built on first use. */
+export class Timetable {
+  readonly edition: Edition;
+  readonly rooms: ReadonlyMap<string, Room>;
+  /** Every session, by start time. */
+  readonly entries: readonly Entry[];
+  /** The dates on which a session starts. */
+  readonly days: readonly string[];
+  readonly tracks: readonly string[];
+
+  private readonly entriesByDay = new Map<string, Entry[]>();
+  private readonly speakerList: readonly SpeakerOutline[];
+  private entriesById?: Map<string, Entry>;
+  private speakersById?: Map<string, SpeakerOutline>;
+  private searchTexts?: string[];
+
+  constructor({ edition, sessions, speakers, rooms }: Omit<Outline, 'release'>) {
+    this.edition = edition;
+    this.rooms = byId(rooms);
+    this.speakerList = speakers;
+
+    // Thousands of sessions share a few hundred times.
+    const moments = new Map<string, WallClock & { ms: number }>();
+    function momentOf(iso: string): WallClock & { ms: number } {
+      let moment = moments.get(iso);
+      if (!moment) {
+        const ms = Date.parse(iso);
+        moment = { ms, ...wallClock(ms, edition.timezone) };
+        moments.set(iso, moment);
+      }
+      return moment;
+    }
+    this.entries = sessions
+      .map((session) => {
+        const from = momentOf(session.start);
+        const to = momentOf(session.end);
+        return { session, from, to, startMs: from.ms, endMs: to.ms, room: this.rooms.get(session.roomId ?? '') };
+      })
+      .sort(compareEntries);
+
+    const tracks = new Set<string>();
+    for (const entry of this.entries) {
+      const sameDay = this.entriesByDay.get(entry.from.date);
+      if (sameDay) sameDay.push(entry);
+      else this.entriesByDay.set(entry.from.date, [entry]);
+      if (entry.session.track) tracks.add(entry.session.track);
+    }
+    this.days = [...this.entriesByDay.keys()];
+    this.tracks = [...tracks].sort((a, b) => compareText(fold(a), fold(b)));
+  }
+
+  entry(sessionId: string): Entry | undefined {
+    this.entriesById ??= new Map(this.entries.map((entry) => [entry.session.id, entry]));
+    return this.entriesById.get(sessionId);
+  }
+
+  speaker(speakerId: string): SpeakerOutline | undefined {
+    this.speakersById ??= byId(this.speakerList);
+    return this.speakersById.get(speakerId);
+  }
+
+  speakersOf(session: SessionOutline): SpeakerOutline[] {
+    return session.speakerIds.flatMap((id) => this.speaker(id) ?? []);
+  }
+
+  /** The rooms that hold a session, by name. */
+  sessionRooms(): Room[] {
+    const used = new Set(this.entries.map((entry) => entry.room));
+    const collator = new Intl.Collator(undefined, { numeric: true });
+    return [...this.rooms.values()].filter((room) => used.has(room)).sort((a, b) => collator.compare(a.name, b.name));
+  }
+
+  /** Today while the edition runs, else its next day, else its first. */
+  openingDay(now: number): string | undefined {
+    const today = wallClock(now, this.edition.timezone).date;
+    return this.days.find((day) => day >= today) ?? this.days[0];
+  }
+
+  /** Builds the search index. Calling it while someone is still typing keeps the search itself short. */
+  prepareSearch(): readonly string[] {
+    return (this.searchTexts ??= this.entries.map(({ session }) =>
+      fold([session.title, ...this.speakersOf(session).map((speaker) => speaker.name)].join('\n')),
+    ));
+  }
+
+  select({ demos, day, track, roomId, terms }: ProgrammeFilter): Entry[] {
+    const texts = terms.length > 0 ? this.prepareSearch() : undefined;
+    const candidates = texts
+      ? this.entries.filter((_, index) => containsEveryTerm(texts[index] ?? '', terms))
+      : (this.entriesByDay.get(day) ?? []);
+    return candidates.filter(
+      ({ session }) =>
+        (session.type === 'demo') === demos &&
+        (track === undefined || session.track === track) &&
+        (roomId === undefined || session.roomId === roomId),
+    );
+  }
+}
