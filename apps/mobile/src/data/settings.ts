@@ -1,5 +1,3 @@
-import { bestLanguage, type Language } from '@conference/domain/languages';
-import { host } from '../platform/host/host';
 import type { Store } from './store/store';
 import { type Change, defineTable, DEVICE, put } from './store/tables';
 
@@ -7,8 +5,6 @@ export interface DeviceSettings {
   activeAccountId?: string;
   /** Set once someone has passed the first screen without an account. */
   browsing?: boolean;
-  /** Absent while the app follows the device's language. */
-  language?: Language;
 }
 
 const settings = defineTable<DeviceSettings[keyof DeviceSettings]>('setting');
@@ -19,10 +15,4 @@ export function readSetting<Name extends keyof DeviceSettings>(store: Store, nam
 
 export function setting<Name extends keyof DeviceSettings>(name: Name, value: DeviceSettings[Name]): Change {
   return put(settings, DEVICE, name, value);
-}
-
-let deviceLanguage: Language | undefined;
-
-export function languageOf(store: Store): Language {
-  return readSetting(store, 'language') ?? (deviceLanguage ??= bestLanguage(host.preferredLanguages()));
 }

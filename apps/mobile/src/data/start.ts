@@ -1,13 +1,10 @@
 import { syncOwnProfile } from './accounts/own-profile';
 import { syncRevocations } from './accounts/sign-out';
 import { syncFavourites } from './favourites/sync';
-import { startMeetings } from './meetings/start';
-import { startNotifications } from './notifications/start';
 import { timetableOf } from './programme/programme';
 import { syncTexts } from './programme/sync';
 import type { Runtime } from './runtime';
 import { syncServiceInfo } from './server/service-info';
-import { startVenue } from './venue/start';
 
 function followOutline({ store, sync }: Runtime): () => void {
   let followed = timetableOf(store);
@@ -24,6 +21,5 @@ export function startServices(runtime: Runtime): () => void {
     void runtime.sync.add(task);
   }
   void runtime.store.compact();
-  const stops = [followOutline, startMeetings, startNotifications, startVenue].map((start) => start(runtime));
-  return () => stops.forEach((stop) => stop());
+  return followOutline(runtime);
 }

@@ -1,6 +1,5 @@
-import { getMe, putMe } from '@conference/api/accounts';
-import type { Profile, ProfileInput } from '@conference/domain/accounts/profile';
-import type { Runtime } from '../runtime';
+import { getMe } from '@conference/api/accounts';
+import type { Profile } from '@conference/domain/accounts/profile';
 import type { Store } from '../store/store';
 import { DEVICE, put } from '../store/tables';
 import type { SyncTask } from '../sync/task';
@@ -18,7 +17,3 @@ export const syncOwnProfile: SyncTask = {
   scope: 'account',
   run: async ({ store, client }) => keepProfile(store, await client.call(getMe)),
 };
-
-export async function saveOwnProfile({ store, server }: Runtime, accountId: string, body: ProfileInput): Promise<void> {
-  await keepProfile(store, await server.as(accountId).call(putMe, { body }));
-}

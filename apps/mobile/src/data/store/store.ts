@@ -38,8 +38,7 @@ export class Store {
   /** Settles when the records are in memory, or the disk has failed to give them. */
   readonly ready: Promise<void>;
 
-  private disk: Promise<Disk>;
-  private readonly openDisk: OpenDisk;
+  private readonly disk: Promise<Disk>;
   private readonly tables = new Map<string, ReadonlyMap<string, unknown>>();
   /** Null is a snapshot that was looked for and is not there. */
   private readonly snapshots = new Map<string, unknown>();
@@ -51,8 +50,7 @@ export class Store {
   );
 
   constructor(openDisk: OpenDisk) {
-    this.openDisk = openDisk;
-    this.disk = this.open();
+    this.disk = openDisk((shelf, document) => this.takeFromElsewhere(shelf, document));
     this.ready = this.disk
       .then(async (disk) => this.apply((await disk.readRecords()).map(recordChange)))
       .catch(() => this.setFailing(true));
@@ -119,25 +117,14 @@ export class Store {
     await this.disk.then((disk) => disk.compact()).catch(() => this.setFailing(true));
   }
 
-  /** Starts a new disk and writes to it all that memory holds. */
-  async rebuild(wipe: () => Promise<void>): Promise<void> {
-    this.disk = this.close().then(wipe).then(() => this.open());
-    const snapshots = [...this.snapshots].filter(([, value]) => value !== null);
-    void this.queue.add('records', this.everyRecord().map(recordDocument));
-    await this.queue.add('snapshots', snapshots.map(([id, value]) => toDocument(id, id.split('/')[0] ?? '', value)));
-  }
-
   async close(): Promise<void> {
+    await this.queue.flush();
     await this.disk.then((disk) => disk.close()).catch(() => undefined);
   }
 
   /** Settles when all earlier writes have reached the disk or failed. */
   flush(): Promise<void> {
     return this.queue.flush();
-  }
-
-  private open(): Promise<Disk> {
-    return this.openDisk((shelf, document) => this.takeFromElsewhere(shelf, document));
   }
 
   private takeFromElsewhere(shelf: Shelf, document: Document): void {

@@ -1,0 +1,84 @@
+import { MAX_ACCOUNTS_PER_DEVICE } from '@conference/domain/accounts/profile';
+import Check from 'lucide-react-native/icons/check';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Account, switchAccount } from '../../data/accounts/account';
+import { useAccounts, useActiveAccount } from '../../data/accounts/hooks';
+import { signOut } from '../../data/accounts/sign-out';
+import { taps } from '../../data/favourites/favourites';
+import { useRuntime } from '../../data/runtime-context';
+import { useRows } from '../../data/store/hooks';
+import { Avatar } from '../../ui/Avatar';
+import { Button, IconButton } from '../../ui/Button';
+import { useAppNavigation } from '../../ui/navigation';
+import { Page } from '../../ui/Page';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { Touch } from '../../ui/Touch';
+import { t } from './messages';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1 },
+  stack: { gap: 12 },
+});
+
+function SignOutSheet({ account, onClose }: { account: Account; onClose(): void }): ReactElement {
+  const runtime = useRuntime();
+  const count = useRows(taps, account.id).size;
+  function confirm(): void {
+    onClose();
+    void signOut(runtime, account.id);
+  }
+  return (
+    <Sheet title={t('signOutOf', { name: account.displayName })} onClose={onClose}>
+      <View style={styles.stack}>
+        <Text>{t('signOutHint')}</Text>
+        {count > 0 && <Text strong tone="danger">{t('unsent', { count })}</Text>}
+        <Button main label={t('signOut')} onPress={confirm} />
+        <Button label={t('keep')} onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+export function AccountsScreen(): ReactElement {
+  const { store } = useRuntime();
+  const navigation = useAppNavigation();
+  const { accent } = useTheme();
+  const accounts = useAccounts();
+  const active = useActiveAccount();
+  const [leaving, setLeaving] = useState<Account>();
+  const full = accounts.length >= MAX_ACCOUNTS_PER_DEVICE;
+  function choose({ id }: Account): void {
+    navigation.goBack();
+    switchAccount(store, id);
+  }
+  return (
+    <Page title={t('accounts')}>
+      {accounts.map((account) => {
+        const { id, type, displayName: name, email, needsSignIn } = account;
+        const facts = [t(type), id === active?.id && t('active'), needsSignIn && t('needsSignIn')].filter(Boolean).join(' · ');
+        return (
+          <View key={id} style={styles.row}>
+            <Touch testID="account-row" label={`${name}, ${facts}`} style={[styles.row, styles.grow]} onPress={() => choose(account)} onLongPress={() => setLeaving(account)}>
+              <Avatar name={name} company={type === 'company'} />
+              <View style={styles.grow}>
+                <Text strong>{name}</Text>
+                <Text level="caption" tone="muted">{`${facts}\n${email}`}</Text>
+              </View>
+              {id === active?.id && <Check size={22} color={accent} />}
+            </Touch>
+            <IconButton icon={LogOut} label={t('signOutOf', { name })} onPress={() => setLeaving(account)} />
+          </View>
+        );
+      })}
+      <Button icon={Plus} label={t('add')} disabled={full} onPress={() => navigation.navigate(active?.needsSignIn ? 'SignInAgain' : 'SignIn')} />
+      {full && <Text level="caption" tone="muted">{t('full')}</Text>}
+      {leaving && <SignOutSheet account={leaving} onClose={() => setLeaving(undefined)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Timetable } from '@conference/domain/programme/timetable';
+import { searchTerms } from '@conference/domain/text/search';
+import { wallClock } from '@conference/domain/time/zone';
+import type { FlashListRef } from '@shopify/flash-list';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../data/now';
+import { useTimetable } from '../../data/programme/hooks';
+import { Button } from '../../ui/Button';
+import { dayLabel } from '../../ui/dates';
+import { EmptyState } from '../../ui/EmptyState';
+import { Masthead } from '../../ui/Masthead';
+import { NoProgramme } from '../../ui/programme/NoProgramme';
+import { type ListItem, SessionList, underHeadings } from '../../ui/programme/SessionList';
+import { GUTTER } from '../../ui/theme';
+import { DayChips } from './DayChips';
+import { Filter } from './Filter';
+import { indexOfNow } from './index-of-now';
+import { ListTabs } from './ListTabs';
+import { t } from './messages';
+import { SearchBox } from './SearchBox';
+
+const styles = StyleSheet.create({ filters: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 } });
+
+interface Choices {
+  day?: string;
+  demos: boolean;
+  track?: string;
+  roomId?: string;
+  query: string;
+  /** Counts the times the search box was emptied from outside. */
+  clearings: number;
+}
+
+function Programme({ timetable }: { timetable: Timetable }): ReactElement {
+  const { edition, days } = timetable;
+  const now = useNow();
+  const today = wallClock(now, edition.timezone).date;
+  const [choices, setChoices] = useState<Choices>({ day: timetable.openingDay(now), demos: false, query: '', clearings: 0 });
+  const { demos, track, roomId, query, clearings } = choices;
+  const choose = (change: Partial<Choices>): void => setChoices((before) => ({ ...before, ...change }));
+  const day = days.find((date) => date === choices.day) ?? timetable.openingDay(now) ?? '';
+  const searching = searchTerms(query).length > 0;
+  const noSearch = { query: '', clearings: clearings + 1 };
+
+  const items = useMemo(() => {
+    const entries = timetable.select({ demos, day, track, roomId, terms: searchTerms(query) });
+    return underHeadings(entries, ({ from }) => (searching ? `${dayLabel(from.date)} · ${from.time}` : from.time));
+  }, [timetable, demos, day, track, roomId, query, searching]);
+
+  // The list moves when the user chooses something, and never for a star, a release or the clock.
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const startIndex = day === today && !searching ? indexOfNow(items, now) : 0;
+  const [firstIndex] = useState(startIndex);
+  const [firstChoices] = useState(choices);
+  const scrollToStart = useEffectEvent(() => {
+    if (startIndex > 0) void list.current?.scrollToIndex({ index: startIndex });
+    else list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => {
+    if (choices !== firstChoices) scrollToStart();
+  }, [choices, firstChoices]);
+
+  const dates = [...new Set([edition.startDate, edition.endDate])].map(dayLabel).join(' – ');
+  return (
+    <>
+      <Masthead tab title={edition.name} subtitle={[dates, edition.venueName].filter(Boolean).join(' · ')}>
+        <DayChips days={days} chosen={searching ? undefined : day} onChoose={(chosen) => choose({ day: chosen, ...(searching && noSearch) })} />
+      </Masthead>
+      <ListTabs demos={demos} onChoose={(chosen) => choose({ demos: chosen })} onNow={days.includes(today) ? () => choose({ day: today, ...noSearch }) : undefined} />
+      <View style={styles.filters}>
+        <SearchBox key={clearings} onFocus={() => timetable.prepareSearch()} onSearch={(typed) => choose({ query: typed })} />
+        {timetable.tracks.length > 0 && (
+          <Filter name={t('track')} chosen={track ? { id: track, name: track } : undefined} options={() => timetable.tracks.map((name) => ({ id: name, name }))} onChoose={(id) => choose({ track: id })} />
+        )}
+        <Filter name={t('room')} chosen={timetable.rooms.get(roomId ?? '')} options={() => timetable.sessionRooms()} onChoose={(id) => choose({ roomId: id })} />
+      </View>
+      {items.length > 0 ? (
+        <SessionList ref={list} items={items} firstIndex={choices === firstChoices ? firstIndex : undefined} />
+      ) : searching || track || roomId ? (
+        <EmptyState icon={Search} title={t('noMatches')} hint={t('noMatchesHint')}>
+          <Button label={t('clear')} onPress={() => choose({ track: undefined, roomId: undefined, ...noSearch })} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon={CalendarDays} title={days.length > 0 ? t('noneToday') : t('noSessions')} hint={t('noSessionsHint')} />
+      )}
+    </>
+  );
+}
+
+export function ProgrammeScreen(): ReactElement {
+  const timetable = useTimetable();
+  if (timetable) return <Programme key={timetable.edition.id} timetable={timetable} />;
+  return (
+    <>
+      <Masthead tab title={t('programme')} />
+      <NoProgramme />
+    </>
+  );
+}

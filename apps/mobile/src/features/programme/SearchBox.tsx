@@ -1,0 +1,29 @@
+import { SEARCH_DELAY_MS } from '@conference/domain/text/search';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { TextInput, View } from 'react-native';
+import { fonts, RADIUS, themedStyles, TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { t } from './messages';
+
+const useStyles = themedStyles((theme) => ({
+  box: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 10, borderRadius: RADIUS, backgroundColor: theme.band },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, color: theme.ink, fontSize: 16, fontFamily: fonts.regular },
+}));
+
+/** Reports the text once typing has stopped. Give it a new `key` to empty it. */
+export function SearchBox({ onFocus, onSearch }: { onFocus(): void; onSearch(query: string): void }): ReactElement {
+  const styles = useStyles();
+  const { muted } = useTheme();
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+  function waitThenSearch(query: string): void {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => onSearch(query), SEARCH_DELAY_MS);
+  }
+  return (
+    <View style={styles.box}>
+      <Search size={18} color={muted} />
+      <TextInput role="searchbox" aria-label={t('searchLabel')} placeholder={t('search')} placeholderTextColor={muted} autoCorrect={false} enterKeyHint="search" clearButtonMode="while-editing" style={styles.input} onFocus={onFocus} onChangeText={waitThenSearch} />
+    </View>
+  );
+}

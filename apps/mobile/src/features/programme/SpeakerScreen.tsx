@@ -1,0 +1,37 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSpeakerText, useTimetable } from '../../data/programme/hooks';
+import { dayLabel } from '../../ui/dates';
+import type { ScreenProps } from '../../ui/navigation';
+import { Page } from '../../ui/Page';
+import { underHeadings } from '../../ui/programme/SessionList';
+import { SessionRow } from '../../ui/programme/SessionRow';
+import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/theme';
+import { t } from './messages';
+import { Missing } from './Missing';
+import { SpeakerRow } from './SpeakerRow';
+
+const styles = StyleSheet.create({ sessions: { marginHorizontal: -GUTTER }, day: { paddingHorizontal: GUTTER, paddingTop: 12 } });
+
+export function SpeakerScreen({ route }: ScreenProps<'Speaker'>): ReactElement {
+  const { id } = route.params;
+  const timetable = useTimetable();
+  const bio = useSpeakerText(id)?.bio;
+  const speaker = timetable?.speaker(id);
+  if (!timetable || !speaker) return <Missing title={t('speaker')} />;
+  const entries = timetable.entries.filter(({ session }) => session.speakerIds.includes(id));
+  return (
+    <Page title={t('speaker')}>
+      <SpeakerRow speaker={speaker} />
+      {bio ? <Text selectable>{bio}</Text> : null}
+      <View style={styles.sessions}>
+        {underHeadings(entries, ({ from }) => dayLabel(from.date)).map((item, index) => (
+          <Fragment key={index}>
+            {typeof item === 'string' ? <Text level="caption" strong tone="muted" style={styles.day}>{item}</Text> : <SessionRow entry={item} />}
+          </Fragment>
+        ))}
+      </View>
+    </Page>
+  );
+}

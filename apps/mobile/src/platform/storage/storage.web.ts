@@ -1,0 +1,4 @@
+import type { RxStorage } from 'rxdb/plugins/core';
+import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
+
+export const storage: RxStorage<unknown, unknown> = getRxStorageDexie();

@@ -1,0 +1,23 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { Touch, type TouchProps } from './Touch';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  text: { flex: 1 },
+});
+
+export function Choice({ chosen, ...props }: TouchProps & { chosen: boolean }): ReactElement {
+  const theme = useTheme();
+  const Mark = chosen ? CircleCheck : Circle;
+  return (
+    <Touch role="radio" aria-checked={chosen} {...props} style={styles.row}>
+      <Mark size={22} color={chosen ? theme.accent : theme.outline} />
+      <Text strong={chosen} style={styles.text}>{props.label}</Text>
+    </Touch>
+  );
+}

@@ -1,0 +1,63 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useActiveAccount } from '../data/accounts/hooks';
+import { Avatar } from './Avatar';
+import { IconButton } from './Button';
+import { t } from './messages';
+import { useAppNavigation } from './navigation';
+import { Notices } from './Notices';
+import { Text } from './Text';
+import { GUTTER, themedStyles } from './theme';
+import { Touch } from './Touch';
+
+const useStyles = themedStyles((theme) => ({
+  block: { backgroundColor: theme.masthead, paddingHorizontal: GUTTER, paddingBottom: 10, gap: 8 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44 },
+  back: { marginLeft: -12 },
+  titles: { flex: 1 },
+}));
+
+function AccountButton(): ReactElement {
+  const account = useActiveAccount();
+  const navigation = useAppNavigation();
+  if (!account) return <IconButton icon={CircleUser} tone="onMasthead" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />;
+  return (
+    <Touch testID="account-button" label={t('accounts', { name: account.displayName })} onPress={() => navigation.navigate('Accounts')}>
+      <Avatar name={account.displayName} company={account.type === 'company'} />
+    </Touch>
+  );
+}
+
+export interface MastheadProps {
+  title: string;
+  subtitle?: string;
+  /** A tab shows the active account; any other screen, the way back. */
+  tab?: boolean;
+  children?: ReactNode;
+}
+
+export function Masthead({ title, subtitle, tab, children }: MastheadProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <View style={[styles.block, { paddingTop: useSafeAreaInsets().top + 10 }]}>
+        <View style={styles.bar}>
+          {!tab && navigation.canGoBack() && (
+            <View style={styles.back}><IconButton icon={ArrowLeft} tone="onMasthead" label={t('back')} onPress={() => navigation.goBack()} /></View>
+          )}
+          <View style={styles.titles}>
+            <Text level="title" tone="onMasthead" role="heading" maxFontSizeMultiplier={1.5}>{title}</Text>
+            {subtitle ? <Text level="caption" tone="onMasthead">{subtitle}</Text> : null}
+          </View>
+          {tab && <AccountButton />}
+        </View>
+        {children}
+      </View>
+      <Notices />
+    </>
+  );
+}

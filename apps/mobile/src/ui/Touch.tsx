@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { TOUCH_SIZE } from './theme';
+
+export interface TouchProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. Nothing can be tapped without one. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  dimmed: { opacity: 0.55 },
+});
+
+export function Touch({ label, style, ...props }: TouchProps): ReactElement {
+  return (
+    <Pressable role="button" aria-label={label} {...props} style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]} />
+  );
+}

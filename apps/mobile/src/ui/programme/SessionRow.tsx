@@ -1,0 +1,77 @@
+import type { Entry } from '@conference/domain/programme/timetable';
+import { phaseAt } from '@conference/domain/time/interval';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsStarred } from '../../data/favourites/hooks';
+import { toggleStar } from '../../data/favourites/toggle-star';
+import { useNow } from '../../data/now';
+import { useRuntime } from '../../data/runtime-context';
+import { timeRange } from '../dates';
+import { t } from '../messages';
+import { useAppNavigation } from '../navigation';
+import { Text } from '../Text';
+import { GUTTER, themedStyles, trackColours, useTheme } from '../theme';
+import { Touch } from '../Touch';
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: theme.line, borderLeftWidth: 4, borderLeftColor: theme.surface },
+  running: { borderLeftColor: theme.accent },
+  main: { flex: 1, paddingLeft: GUTTER - 4, paddingVertical: 9, gap: 3 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  mark: { width: 8, height: 8, borderRadius: 2 },
+  track: { flex: 1 },
+  place: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+  star: { width: 56, alignItems: 'center' },
+}));
+
+function trackColour(track: string): string | undefined {
+  let hash = 0;
+  for (let index = 0; index < track.length; index++) hash = (hash * 31 + track.charCodeAt(index)) % 9973;
+  return trackColours[hash % trackColours.length];
+}
+
+function StarButton({ id, title }: { id: string; title: string }): ReactElement {
+  const runtime = useRuntime();
+  const theme = useTheme();
+  const starred = useIsStarred(id);
+  return (
+    <Touch testID="favourite-star" role="checkbox" aria-checked={starred} label={t('favourite', { title })} style={useStyles().star} onPress={() => toggleStar(runtime, id)}>
+      <Star size={22} color={starred ? theme.accent : theme.outline} fill={starred ? theme.accent : 'none'} />
+    </Touch>
+  );
+}
+
+export interface SessionRowProps {
+  entry: Entry;
+  /** Why it needs attention in an itinerary. */
+  flag?: 'conflict' | 'dropped';
+}
+
+export const SessionRow = memo(function SessionRow({ entry, flag }: SessionRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { id, title, track, cancelled } = entry.session;
+  const phase = phaseAt(entry, useNow());
+  const off = cancelled || flag === 'dropped';
+  const running = phase === 'running' && !off;
+  const warning = cancelled ? t('cancelled') : flag && t(flag);
+  const place = entry.room ? `${timeRange(entry)} · ${entry.room.name}` : timeRange(entry);
+  const label = [title, place, track, warning, running && t('now'), phase === 'past' && t('ended')].filter(Boolean).join(', ');
+  return (
+    <View testID="session-row" style={[styles.row, running && styles.running]}>
+      <Touch label={label} style={styles.main} onPress={() => navigation.navigate('Session', { id })}>
+        <Text strong={phase !== 'past'} tone={phase === 'past' || off ? 'muted' : 'ink'} style={off && styles.struck}>{title}</Text>
+        <View style={styles.facts}>
+          {running && <Text level="caption" strong tone="accent">{t('now')}</Text>}
+          <Text level="caption" tone="muted" style={styles.place}>{place}</Text>
+          {track ? <View style={[styles.mark, { backgroundColor: trackColour(track) }]} /> : null}
+          <Text level="caption" tone="muted" numberOfLines={1} style={styles.track}>{track}</Text>
+        </View>
+        {warning ? <Text level="caption" strong tone="danger">{warning}</Text> : null}
+      </Touch>
+      <StarButton id={id} title={title} />
+    </View>
+  );
+});

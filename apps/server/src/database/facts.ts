@@ -1,0 +1,11 @@
+import type { Database } from './tables';
+
+type Fact = 'active_edition' | 'demo';
+
+export async function readFact(db: Database, name: Fact): Promise<string | undefined> {
+  return (await db.selectFrom('facts').select('value').where('name', '=', name).executeTakeFirst())?.value;
+}
+
+export async function writeFact(db: Database, name: Fact, value: string): Promise<void> {
+  await db.insertInto('facts').values({ name, value }).onConflict((row) => row.column('name').doUpdateSet({ value })).execute();
+}

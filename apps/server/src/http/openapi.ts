@@ -1,0 +1,42 @@
+import type { Endpoint } from '@conference/api/endpoint';
+import { ErrorReply } from '@conference/api/problem';
+import { type JsonSchema, toJsonSchema } from '@valibot/to-json-schema';
+import type * as v from 'valibot';
+
+function schemaOf(schema: v.GenericSchema): JsonSchema {
+  // Steps such as trimming have no JSON Schema form.
+  return { ...toJsonSchema(schema, { errorMode: 'ignore', typeMode: 'input' }), $schema: undefined };
+}
+
+function json(schema: v.GenericSchema): object {
+  return { content: { 'application/json': { schema: schemaOf(schema) } } };
+}
+
+function parameters(place: 'path' | 'query', object: v.GenericSchema | undefined): object[] {
+  const { properties = {}, required = [] } = object ? schemaOf(object) : {};
+  return Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: required.includes(name), schema }));
+}
+
+export function openApiDocument(endpoints: Endpoint[]): object {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const { method, path, summary, caller, params, query, body, output, errors = [] } of endpoints) {
+    const codes = errors.map(({ status, code }) => ` ${status} \`${code}\`.`).join('');
+    (paths[path] ??= {})[method.toLowerCase()] = {
+      summary,
+      security: caller === 'anyone' ? [] : [{ token: [] }],
+      parameters: [...parameters('path', params), ...parameters('query', query)],
+      requestBody: body && { required: true, ...json(body) },
+      responses: {
+        ...(output ? { 200: { description: 'Done.', ...json(output) } } : { 204: { description: 'Done.' } }),
+        '4XX': { description: `Refused.${codes}`, ...json(ErrorReply) },
+      },
+    };
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Conference Schedule', version: '0.1.0' },
+    servers: [{ url: '/api' }],
+    components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  };
+}
