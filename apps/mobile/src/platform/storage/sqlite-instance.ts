@@ -17,7 +17,7 @@ type Reader = Pick<DB, 'execute'>;
 
 /** Documents are JSON in one column. Queries filter in memory, since the app reads by id or reads everything. */
 export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanceCreationParams<Doc, unknown>): Promise<Instance<Doc>> {
-  const { databaseName, collectionName, schema, options } = params;
+  const { databaseName, collectionName, schema } = params;
   const table = `"${databaseName}-${collectionName}-${schema.version}"`;
   const primaryPath = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
   const idOf = (document: RxDocumentData<Doc>): string => String(document[primaryPath]);
@@ -35,7 +35,7 @@ export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanc
     select(reader, 'id in (select value from json_each(?))', [JSON.stringify(ids)]);
 
   const instance: Instance<Doc> = {
-    ...{ databaseName, collectionName, schema, options, internals: {} },
+    ...{ databaseName, collectionName, schema, options: {}, internals: {} },
     async bulkWrite(rows, context) {
       let outcome!: ReturnType<typeof categorizeBulkWriteRows<Doc>>;
       await db.transaction(async (tx) => {

@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -1,0 +1,4 @@
+const { resolve } = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), { watchFolders: [resolve(__dirname, '../..')] });

@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test';
+import { DEMO_NOW, startWorld } from '../support/world';
+
+export const test = base.extend({
+  demo: [true, { option: true }],
+  world: async ({ demo }, provide) => {
+    const world = await startWorld({ demo });
+    await provide(world);
+    await world.stop();
+  },
+  baseURL: ({ world }, provide) => provide(world.url),
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await page.clock.setSystemTime(DEMO_NOW);
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page, name) => page.getByRole('button', { name });
+export const tab = (page, name) => page.getByTestId(`tab-${name}`);
+/** Rows of the screen in front. Those of other tabs stay in the page. */
+export const rows = (page) => page.getByTestId('session-row').filter({ has: page.getByRole('checkbox') });
+
+export async function enterCode(page, world, email) {
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await button(page, 'Send me a code').click();
+  await page.getByRole('textbox', { name: 'Code' }).fill(await world.nextCode(email));
+  await button(page, 'Continue').click();
+}
+
+export async function signIn(page, world, email = 'person0@demo.example') {
+  await page.goto('/sign-in');
+  await enterCode(page, world, email);
+  await expect(page).toHaveURL(/\/programme$/);
+}
+
+export async function star(page, id) {
+  await page.goto(`/sessions/${id}`);
+  await button(page, 'Add to my itinerary').click();
+  const title = await page.getByTestId('session-title').textContent();
+  await button(page, 'Back').click();
+  return title;
+}
+
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+}

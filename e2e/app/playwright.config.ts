@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  outputDir: '../../test-results/app',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 12_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 12_000,
+    locale: 'en-GB',
+    // Far from the venue, so that a time shown in the browser's own zone fails a test.
+    timezoneId: 'Pacific/Auckland',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+  },
+});

@@ -1,0 +1,116 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { button, goOffline, rows, signIn, star, tab, test } from './fixtures';
+
+test('check 1: an empty itinerary leads to Programme', async ({ page, world }) => {
+  await signIn(page, world);
+  await tab(page, 'itinerary').click();
+  await expect(page.getByText('No sessions saved yet')).toBeVisible();
+  await button(page, 'Go to Programme').click();
+  await expect(page).toHaveURL(/\/programme$/);
+});
+
+test('check 2: a starred session is listed under its day at 10:00, with conflicts marked', async ({ page, world }) => {
+  await signIn(page, world);
+  const atTen = rows(page).filter({ hasText: '10:00–10:50' });
+  await expect(atTen.first()).toBeInViewport();
+  await atTen.nth(0).getByTestId('favourite-star').click();
+  await tab(page, 'itinerary').click();
+  await expect(page.getByRole('heading', { name: 'Wed 9 Jun' }).first()).toBeVisible();
+  await expect(rows(page)).toHaveText([/Now10:00–10:50/]);
+  await tab(page, 'programme').click();
+  await atTen.nth(1).getByTestId('favourite-star').click();
+  await tab(page, 'itinerary').click();
+  await expect(rows(page)).toHaveText([/Conflict/, /Conflict/]);
+});
+
+test('check 3: demos are in their own list only', async ({ page }) => {
+  await page.goto('/programme');
+  await expect(rows(page).first()).toBeAttached();
+  await expect(rows(page).filter({ hasText: 'Demo Stage' })).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Demo sessions' }).click();
+  await expect(rows(page).first()).toContainText('Demo Stage');
+  await expect(rows(page).filter({ hasNotText: 'Demo Stage' })).toHaveCount(0);
+});
+
+test('check 10: the programme reopens offline, and queued stars go out later', async ({ page, world }) => {
+  await signIn(page, world);
+  await goOffline(page);
+  await star(page, 'session-8');
+  await expect(page.getByText('Offline, showing saved data').first()).toBeVisible();
+  await tab(page, 'itinerary').click();
+  await expect(rows(page)).toHaveCount(1);
+  await page.reload();
+  await expect(rows(page)).toHaveCount(1);
+  await rows(page).getByRole('button').click();
+  await expect(page.getByText('This session is fictional.')).toBeVisible();
+  expect(await world.starsOf('person-0')).toEqual([]);
+  await page.context().setOffline(false);
+  await expect.poll(() => world.starsOf('person-0')).toEqual(['session-8']);
+});
+
+test('search covers all days and ignores accents, and filters narrow the list', async ({ page }) => {
+  await page.goto('/programme');
+  await page.getByRole('searchbox').fill('lucia munoz');
+  await expect(page.getByRole('heading', { name: 'Tue 8 Jun · 09:00' }).first()).toBeVisible();
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await button(page, 'Clear search and filters').click();
+  await button(page, 'Room: All').click();
+  await page.getByRole('radio', { name: 'Auditorium' }).click();
+  await expect(rows(page)).toHaveText(Array(7).fill(/Auditorium/));
+});
+
+test('a star leaves the list where it is', async ({ page }) => {
+  await page.goto('/programme');
+  await page.getByRole('tab', { name: 'Thu 10 Jun' }).click();
+  const row = rows(page).filter({ hasText: '09:00–09:50 · Hall Atlántico' });
+  await row.getByRole('button').hover();
+  const before = await row.boundingBox();
+  await row.getByTestId('favourite-star').click();
+  await expect(row.getByTestId('favourite-star')).toBeChecked();
+  expect(await row.boundingBox()).toEqual(before);
+});
+
+test('a release moves and drops starred sessions, and a faulty reply loses nothing', async ({ page, world }) => {
+  await signIn(page, world);
+  await star(page, 'session-8');
+  await expect.poll(() => world.starsOf('person-0')).toHaveLength(1);
+  await star(page, 'session-9');
+  await expect.poll(() => world.starsOf('person-0')).toHaveLength(2);
+  await world.release({ 'session-8': { start: '2027-06-09T10:15:00+02:00' }, 'session-9': null });
+  await page.goto('/itinerary');
+  await expect(rows(page)).toHaveText([/10:15–10:50/, /No longer in the programme/]);
+  await page.context().route('**/api/**', (route) => route.fulfill({ json: [{ sessionId: 7 }] }));
+  await page.reload();
+  await expect(page.getByText('Offline, showing saved data')).toBeVisible();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+test('a star in one browser tab shows in another', async ({ page, context }) => {
+  await page.goto('/itinerary');
+  await expect(page.getByText('No sessions saved yet')).toBeVisible();
+  await star(await context.newPage(), 'session-8');
+  await expect(rows(page)).toHaveCount(1);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no WCAG violation in ${colorScheme}`, async ({ page, world }) => {
+    await page.emulateMedia({ colorScheme });
+    await signIn(page, world);
+    for (const path of ['programme', 'itinerary', 'sessions/session-8', 'speakers/speaker-8', 'accounts', 'sign-in']) {
+      await page.goto(`/${path}`);
+      await page.getByRole('heading').first().waitFor();
+      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']).analyze();
+      expect(violations.map(({ id, nodes }) => `${path}: ${id}: ${nodes[0].html}`)).toEqual([]);
+    }
+  });
+}
+
+test.describe('in Spanish, with no edition', () => {
+  test.use({ demo: false, locale: 'es-ES' });
+  test('the app says that one is coming', async ({ page }) => {
+    await page.goto('/programme');
+    await expect(page.getByText('La próxima edición se anunciará pronto')).toBeVisible();
+  });
+});
