@@ -5,7 +5,12 @@ import ts from 'typescript-eslint';
 
 const tests = ['**/*.test.*', 'e2e/**', 'apps/mobile/test/**'];
 const message = 'A phone lacks this.';
-const nativeModules = ['@op-engineering/*', 'react-native-keychain', '@react-native-community/*', '@rnmapbox/*'];
+const nativeModules = [
+  '@op-engineering/*',
+  'react-native-keychain',
+  '@react-native-community/*',
+  '@rnmapbox/*',
+];
 
 export default ts.config(
   { ignores: ['**/dist', '.cache', 'test-results', 'apps/mobile/{android,ios,build}'] },
@@ -13,7 +18,9 @@ export default ts.config(
   ts.configs.recommended,
   {
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
   },
   {
     files: ['apps/*/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'],
@@ -31,19 +38,39 @@ export default ts.config(
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['crypto', 'Temporal', 'window', 'document', 'navigator', 'location', 'localStorage', 'indexedDB', 'Buffer', 'structuredClone'].map((name) => ({ name, message })),
+        ...[
+          'crypto',
+          'Temporal',
+          'window',
+          'document',
+          'navigator',
+          'location',
+          'localStorage',
+          'indexedDB',
+          'Buffer',
+          'structuredClone',
+        ].map((name) => ({ name, message })),
       ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message },
-        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({ object: 'Intl', property, message })),
+        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message,
+        })),
       ],
     },
   },
   {
     files: ['apps/mobile/src/{app,features,ui,data}/**'],
     ignores: tests,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group: nativeModules, message: 'Only platform/ touches native modules.' }] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: nativeModules, message: 'Only platform/ touches native modules.' }] },
+      ],
+    },
   },
   {
     files: ['apps/mobile/*.js', 'apps/mobile/test/**'],

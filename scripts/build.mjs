@@ -5,7 +5,9 @@ import { build } from 'vite';
 
 export async function buildPages(config, outDir) {
   await build({ configFile: 'apps/mobile/vite.config.mts', logLevel: 'warn', ...config });
-  for (const name of readdirSync(outDir, { recursive: true }).filter((file) => /\.(js|css|html|svg)$/.test(file))) {
+  for (const name of readdirSync(outDir, { recursive: true }).filter((file) =>
+    /\.(js|css|html|svg)$/.test(file),
+  )) {
     const file = join(outDir, name);
     writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
@@ -19,7 +21,11 @@ export async function buildProduct() {
     logLevel: 'warn',
     // One file with its libraries inside, apart from the native one.
     ssr: { noExternal: true, external: ['better-sqlite3', 'pg-native'] },
-    build: { ssr: 'apps/server/src/cli/main.ts', emptyOutDir: false, rolldownOptions: { output: { entryFileNames: 'cli.js', codeSplitting: false } } },
+    build: {
+      ssr: 'apps/server/src/cli/main.ts',
+      emptyOutDir: false,
+      rolldownOptions: { output: { entryFileNames: 'cli.js', codeSplitting: false } },
+    },
   });
 }
 

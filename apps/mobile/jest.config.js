@@ -1,6 +1,15 @@
 const preset = require('@react-native/jest-preset/jest-preset');
 
-const untranspiled = ['(jest-)?react-native.*', '@react-native.*', '@react-navigation', '@shopify', 'lucide-react-native', 'mingo', 'react-error-boundary', 'standard-navigation'];
+const untranspiled = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify',
+  'lucide-react-native',
+  'mingo',
+  'react-error-boundary',
+  'standard-navigation',
+];
 
 module.exports = {
   testTimeout: 120_000,
@@ -10,7 +19,10 @@ module.exports = {
     rootDir: __dirname,
     haste: { ...preset.haste, defaultPlatform: platform },
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-    transform: { '^.+\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }], '\\.png$': Object.values(preset.transform).at(-1) },
+    transform: {
+      '^.+\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }],
+      '\\.png$': Object.values(preset.transform).at(-1),
+    },
     transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/device.js'],
   })),

@@ -21,7 +21,10 @@ test('a guest signs up, is told what is wrong, and keeps their stars', async ({ 
   await expect(rows(page)).toHaveCount(1);
 });
 
-test('check 9: switching needs no sign-in, works offline, and swaps the favourites', async ({ page, world }) => {
+test('check 9: switching needs no sign-in, works offline, and swaps the favourites', async ({
+  page,
+  world,
+}) => {
   await signIn(page, world, 'person1@demo.example');
   const company = await star(page, 'session-8');
   await expect.poll(() => world.starsOf('person-1')).toHaveLength(1);

@@ -10,7 +10,10 @@ test('check 1: an empty itinerary leads to Programme', async ({ page, world }) =
   await expect(page).toHaveURL(/\/programme$/);
 });
 
-test('check 2: a starred session is listed under its day at 10:00, with conflicts marked', async ({ page, world }) => {
+test('check 2: a starred session is listed under its day at 10:00, with conflicts marked', async ({
+  page,
+  world,
+}) => {
   await signIn(page, world);
   const atTen = rows(page).filter({ hasText: '10:00–10:50' });
   await expect(atTen.first()).toBeInViewport();
@@ -72,7 +75,10 @@ test('a star leaves the list where it is', async ({ page }) => {
   expect(await row.boundingBox()).toEqual(before);
 });
 
-test('a release moves and drops starred sessions, and a faulty reply loses nothing', async ({ page, world }) => {
+test('a release moves and drops starred sessions, and a faulty reply loses nothing', async ({
+  page,
+  world,
+}) => {
   await signIn(page, world);
   await star(page, 'session-8');
   await expect.poll(() => world.starsOf('person-0')).toHaveLength(1);
@@ -98,10 +104,19 @@ for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no WCAG violation in ${colorScheme}`, async ({ page, world }) => {
     await page.emulateMedia({ colorScheme });
     await signIn(page, world);
-    for (const path of ['programme', 'itinerary', 'sessions/session-8', 'speakers/speaker-8', 'accounts', 'sign-in']) {
+    for (const path of [
+      'programme',
+      'itinerary',
+      'sessions/session-8',
+      'speakers/speaker-8',
+      'accounts',
+      'sign-in',
+    ]) {
       await page.goto(`/${path}`);
       await page.getByRole('heading').first().waitFor();
-      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']).analyze();
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+        .analyze();
       expect(violations.map(({ id, nodes }) => `${path}: ${id}: ${nodes[0].html}`)).toEqual([]);
     }
   });
@@ -113,4 +128,14 @@ test.describe('in Spanish, with no edition', () => {
     await page.goto('/programme');
     await expect(page.getByText('La próxima edición se anunciará pronto')).toBeVisible();
   });
+});
+
+test('a wide screen keeps the list beside the detail', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/programme');
+  await rows(page).filter({ hasText: '10:00–10:50 · Auditorium' }).getByRole('button').click();
+  await expect(page).toHaveURL(/\/sessions\/session-8$/);
+  await button(page, 'Add to my itinerary').click();
+  await tab(page, 'itinerary').click();
+  await expect(rows(page)).toHaveCount(1);
 });

@@ -7,7 +7,9 @@ export const DEMO_NOW = Date.parse('2027-06-09T10:05:00+02:00');
 
 /** A real server with SMTP in a process of its own, for Playwright and Jest alike. Run from the repository's root. */
 export async function startWorld({ demo = true } = {}) {
-  const child = fork(resolve('e2e/support/server-process.ts'), [String(demo), String(DEMO_NOW)], { execArgv: ['--import', 'tsx'] });
+  const child = fork(resolve('e2e/support/server-process.ts'), [String(demo), String(DEMO_NOW)], {
+    execArgv: ['--import', 'tsx'],
+  });
   const reply = async () => (await once(child, 'message'))[0];
   const url = await reply();
   function ask(command, argument) {

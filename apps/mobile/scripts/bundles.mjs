@@ -8,8 +8,12 @@ const hermesc = resolve('../../node_modules/hermes-compiler/hermesc', compilers[
 mkdirSync('build', { recursive: true });
 for (const platform of ['ios', 'android']) {
   const bundle = `build/${platform}.js`;
-  run(`npx react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`);
-  const forBrowsers = JSON.parse(readFileSync(`${bundle}.map`)).sources.filter((source) => /\.web\.|node_modules\/(react-dom|react-native-web|dexie|maplibre-gl)\//.test(source));
+  run(
+    `npx react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
+  );
+  const forBrowsers = JSON.parse(readFileSync(`${bundle}.map`)).sources.filter((source) =>
+    /\.web\.|node_modules\/(react-dom|react-native-web|dexie|maplibre-gl)\//.test(source),
+  );
   if (forBrowsers.length > 0) throw new Error(`The ${platform} bundle holds ${forBrowsers.join(', ')}`);
   run(`"${hermesc}" -emit-binary -O -w -out build/${platform}.hbc ${bundle}`);
   console.log(`${platform}: ${statSync(`build/${platform}.hbc`).size} bytes of bytecode`);

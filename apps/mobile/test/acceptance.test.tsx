@@ -1,4 +1,12 @@
-import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { DEMO_NOW, startWorld } from '../../../e2e/support/world';
 import { App } from '../src/app/App';
 import { launch } from '../src/app/launch';
@@ -17,7 +25,7 @@ function open() {
   render(<App launched={launched} />);
 }
 async function close() {
-  screen.unmount();
+  cleanup();
   await launched.stop();
 }
 beforeEach(async () => {
@@ -42,7 +50,11 @@ async function signIn(email = 'person0@demo.example') {
   await screen.findAllByTestId('session-row');
 }
 async function starAt(time) {
-  const row = await waitFor(() => rows().find((each) => within(each).queryByText(new RegExp(`^${time}`))) ?? Promise.reject(new Error('No such row')));
+  const row = await waitFor(
+    () =>
+      rows().find((each) => within(each).queryByText(new RegExp(`^${time}`))) ??
+      Promise.reject(new Error('No such row')),
+  );
   fireEvent.press(within(row).getByTestId('favourite-star'));
 }
 async function expectItinerary(time) {

@@ -15,13 +15,19 @@ const device = {
     for (const listener of device.networkListeners) listener({ isConnected: !on });
   },
   factoryReset() {
-    Object.assign(device, { keychain: new Map(), keychainLocked: false, aeroplaneMode: false, sqlite: new device.sqlite.constructor(':memory:') });
+    Object.assign(device, {
+      keychain: new Map(),
+      keychainLocked: false,
+      aeroplaneMode: false,
+      sqlite: new device.sqlite.constructor(':memory:'),
+    });
   },
 };
 globalThis.device = device;
 
 const networkFetch = fetch;
-globalThis.fetch = (...request) => (device.aeroplaneMode ? Promise.reject(new TypeError('Network request failed')) : networkFetch(...request));
+globalThis.fetch = (...request) =>
+  device.aeroplaneMode ? Promise.reject(new TypeError('Network request failed')) : networkFetch(...request);
 
 jest.mock('@op-engineering/op-sqlite', () => {
   async function execute(source, values = []) {
@@ -51,7 +57,8 @@ jest.mock('react-native-keychain', () => ({
     if (globalThis.device.keychainLocked) throw new Error('Interaction is not allowed');
     return globalThis.device.keychain.get(service) ?? false;
   },
-  setGenericPassword: async (username, password, { service }) => globalThis.device.keychain.set(service, { username, password }),
+  setGenericPassword: async (username, password, { service }) =>
+    globalThis.device.keychain.set(service, { username, password }),
   resetGenericPassword: async ({ service }) => globalThis.device.keychain.delete(service),
 }));
 
@@ -64,7 +71,10 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = () => ({ x: 0, y: 0, width: 390, height: 3000 });

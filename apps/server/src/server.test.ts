@@ -19,7 +19,10 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-const codeFor = (address) => anyone.call(requestCode, { body: { email: address } }).then(() => server.nextCode(address.trim().toLowerCase()));
+const codeFor = (address) =>
+  anyone
+    .call(requestCode, { body: { email: address } })
+    .then(() => server.nextCode(address.trim().toLowerCase()));
 const verify = (code, address = email) => anyone.call(verifyCode, { body: { email: address, code } });
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const release = (draft) => server.db.transaction().execute((tx) => publish(tx, draft, now));
@@ -45,14 +48,18 @@ test('wrong guesses are capped across resends', async () => {
 });
 
 test('a crowd behind one IP address all get in', async () => {
-  expect(await Promise.all(Array.from({ length: 40 }, (_, n) => signIn(`p${n}@example.org`)))).toHaveLength(40);
+  expect(await Promise.all(Array.from({ length: 40 }, (_, n) => signIn(`p${n}@example.org`)))).toHaveLength(
+    40,
+  );
 });
 
 test('the database holds no code and no token', async () => {
   const { token } = await verify(await codeFor(email));
   await anyone.call(requestCode, { body: { email } });
   const tables = ['users', 'sign_ins', 'sign_in_codes', 'mail_outbox', 'attempts'];
-  const stored = JSON.stringify(await Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute())));
+  const stored = JSON.stringify(
+    await Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute())),
+  );
   expect(stored).toContain('code_hash');
   expect(stored).not.toContain(token);
   expect(stored).not.toContain(await server.nextCode(email));
@@ -70,10 +77,12 @@ test('a token lasts 400 days from its last use, and can be revoked', async () =>
 
 test('a profile is trimmed, limited in code points, hidden by default, and deleted with its account', async () => {
   const me = await signIn();
-  const save = (fields) => me.call(putMe, { body: { type: 'personal', name: ' Ana ', organisation: '', role: '', ...fields } });
+  const save = (fields) =>
+    me.call(putMe, { body: { type: 'personal', name: ' Ana ', organisation: '', role: '', ...fields } });
   await refused(me.call(getMe), 'no_profile');
   await save({ bio: '😀'.repeat(500) });
-  for (const fields of [{ bio: 'x'.repeat(501) }, { name: ' a ' }, { role: 'a\0b' }]) await refused(save(fields), 'invalid');
+  for (const fields of [{ bio: 'x'.repeat(501) }, { name: ' a ' }, { role: 'a\0b' }])
+    await refused(save(fields), 'invalid');
   expect(await save({})).toMatchObject({ name: 'Ana', bio: '😀'.repeat(500), networkingVisible: false });
   await me.call(deleteMe);
   expect(await server.db.selectFrom('users').selectAll().execute()).toEqual([]);
@@ -83,7 +92,8 @@ test('the latest tap wins, stars are private, and a dropped session stays starre
   const draft = demoProgramme(now);
   await release(draft);
   const [me, other] = [await signIn(), await signIn('bo@example.org')];
-  const tap = (endpoint, age, sessionId = 'session-0') => me.call(endpoint, { params: { sessionId }, query: { age } });
+  const tap = (endpoint, age, sessionId = 'session-0') =>
+    me.call(endpoint, { params: { sessionId }, query: { age } });
   await tap(unstar, '1000');
   expect(await tap(star, '5000')).toMatchObject({ starred: false });
   expect(await tap(star, '0')).toMatchObject({ starred: true });
@@ -101,11 +111,21 @@ test('a device fetches only the difference, and a new edition whole', async () =
   const first = await anyone.call(getOutline, { query: {} });
   expect(first.release.number).toBe(1);
   expect(first.sessions[0]).not.toHaveProperty('description');
-  await release({ ...draft, sessions: [{ ...draft.sessions[1], title: 'Renamed' }, ...draft.sessions.slice(2)] });
+  await release({
+    ...draft,
+    sessions: [{ ...draft.sessions[1], title: 'Renamed' }, ...draft.sessions.slice(2)],
+  });
   const query = { since: first.release.id };
   const update = await anyone.call(getOutline, { query });
-  expect(update).toMatchObject({ removed: ['session-0'], sessions: [{ title: 'Renamed' }], rooms: [], speakers: [] });
-  expect(new Set(applyUpdate(first, update).sessions)).toEqual(new Set((await anyone.call(getOutline, { query: {} })).sessions));
+  expect(update).toMatchObject({
+    removed: ['session-0'],
+    sessions: [{ title: 'Renamed' }],
+    rooms: [],
+    speakers: [],
+  });
+  expect(new Set(applyUpdate(first, update).sessions)).toEqual(
+    new Set((await anyone.call(getOutline, { query: {} })).sessions),
+  );
   expect((await anyone.call(getTexts, { query })).sessions).toEqual([]);
   await release({ ...draft, edition: { ...draft.edition, id: 'next' }, sessions: [] });
   expect(await anyone.call(getOutline, { query })).toMatchObject({ base: null, sessions: [] });
@@ -116,12 +136,23 @@ test('sessions keep their hour across a clock change, and carry an ETag', async 
   const reply = await fetch(`${server.url}/api/sessions`);
   const starts = (await reply.json()).map(({ start }) => start);
   expect(starts).toEqual(expect.arrayContaining(['2027-03-27T09:00:00+01:00', '2027-03-28T09:00:00+02:00']));
-  expect((await fetch(reply.url, { headers: { 'if-none-match': reply.headers.get('etag') } })).status).toBe(304);
+  expect((await fetch(reply.url, { headers: { 'if-none-match': reply.headers.get('etag') } })).status).toBe(
+    304,
+  );
 });
 
 test('bad requests get the error shape, and OpenAPI lists the calls', async () => {
-  const post = (body) => fetch(`${server.url}/api/auth/code`, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
-  for (const [body, code] of [['{', 'invalid'], ['', 'invalid'], [`"${'x'.repeat(70_000)}"`, 'too_large']]) {
+  const post = (body) =>
+    fetch(`${server.url}/api/auth/code`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body,
+    });
+  for (const [body, code] of [
+    ['{', 'invalid'],
+    ['', 'invalid'],
+    [`"${'x'.repeat(70_000)}"`, 'too_large'],
+  ]) {
     expect((await (await post(body)).json()).error.code).toBe(code);
   }
   const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();

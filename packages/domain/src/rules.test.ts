@@ -9,7 +9,9 @@ import { wallClock, zonedIso } from './time/zone';
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 2027, numRuns: 300 });
 
 test('conflicts are exactly the items that share time', () => {
-  const interval = fc.tuple(fc.nat(20), fc.nat(8)).map(([startMs, length]) => ({ startMs, endMs: startMs + length }));
+  const interval = fc
+    .tuple(fc.nat(20), fc.nat(8))
+    .map(([startMs, length]) => ({ startMs, endMs: startMs + length }));
   holds(fc.array(interval), (items) => {
     const conflicts = findConflicts(items);
     for (const a of items) expect(conflicts.has(a)).toBe(items.some((b) => a !== b && overlaps(a, b)));
@@ -31,9 +33,14 @@ test('wall clocks agree with Intl in any zone', () => {
 });
 
 test('a base and its difference make the next release', () => {
-  const sessions = fc.uniqueArray(fc.record({ id: fc.nat(9).map(String), title: fc.nat(2) }), { selector: ({ id }) => id });
+  const sessions = fc.uniqueArray(fc.record({ id: fc.nat(9).map(String), title: fc.nat(2) }), {
+    selector: ({ id }) => id,
+  });
   holds(sessions, sessions, (before, after) => {
-    const [base, next] = [before, after].map((list, number) => ({ release: { id: `r${number}`, number }, sessions: list }));
+    const [base, next] = [before, after].map((list, number) => ({
+      release: { id: `r${number}`, number },
+      sessions: list,
+    }));
     const update = differenceBetween(base, next);
     expect(new Set(applyUpdate(base, update).sessions)).toEqual(new Set(after));
     expect(applyUpdate(next, update)).toBeUndefined();

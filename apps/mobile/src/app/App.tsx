@@ -28,7 +28,9 @@ function Themed(): ReactElement {
     <ThemeContext value={theme}>
       <StatusBar barStyle="light-content" />
       <View role="main" style={{ flex: 1, backgroundColor: theme.surface }}>
-        <ErrorBoundary FallbackComponent={Crashed}><Navigation /></ErrorBoundary>
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <Navigation />
+        </ErrorBoundary>
       </View>
     </ThemeContext>
   );

@@ -9,6 +9,7 @@ import { host } from '../platform/host/host';
 import type { StackParams } from '../ui/navigation';
 import { useTheme } from '../ui/theme';
 import { screens } from './screens';
+import { SideBySide } from './SideBySide';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -33,12 +34,30 @@ export function Navigation(): ReactElement {
   const expired = useStored((store) => activeAccount(store)?.needsSignIn === true);
   const newcomer = useStored((store) => !activeAccount(store) && !readSetting(store, 'browsing'));
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: accent, background: surface, card: surface, text: ink, border: line } }),
+    () => ({
+      ...DefaultTheme,
+      colors: {
+        ...DefaultTheme.colors,
+        primary: accent,
+        background: surface,
+        card: surface,
+        text: ink,
+        border: line,
+      },
+    }),
     [accent, surface, ink, line],
   );
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: (options) => options?.title ?? brand.name }}>
-      <Stack.Navigator initialRouteName={expired ? 'SignInAgain' : newcomer ? 'SignIn' : 'Tabs'} screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: (options) => options?.title ?? brand.name }}
+    >
+      <Stack.Navigator
+        initialRouteName={expired ? 'SignInAgain' : newcomer ? 'SignIn' : 'Tabs'}
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <SideBySide {...props} />}
+      >
         {expired ? (
           <Stack.Screen name="SignInAgain" component={screens.SignIn} />
         ) : (

@@ -28,8 +28,24 @@ export function Tabs(): ReactElement {
         tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 17 },
       }}
     >
-      <Tab.Screen name="Programme" component={ProgrammeScreen} options={{ title: t('programme'), tabBarButtonTestID: 'tab-programme', tabBarIcon: ({ color }) => <CalendarDays color={color} /> }} />
-      <Tab.Screen name="Itinerary" component={screens.Itinerary} options={{ title: t('itinerary'), tabBarButtonTestID: 'tab-itinerary', tabBarIcon: ({ color }) => <Star color={color} /> }} />
+      <Tab.Screen
+        name="Programme"
+        component={ProgrammeScreen}
+        options={{
+          title: t('programme'),
+          tabBarButtonTestID: 'tab-programme',
+          tabBarIcon: ({ color }) => <CalendarDays color={color} />,
+        }}
+      />
+      <Tab.Screen
+        name="Itinerary"
+        component={screens.Itinerary}
+        options={{
+          title: t('itinerary'),
+          tabBarButtonTestID: 'tab-itinerary',
+          tabBarIcon: ({ color }) => <Star color={color} />,
+        }}
+      />
     </Tab.Navigator>
   );
 }

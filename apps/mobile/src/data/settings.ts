@@ -9,7 +9,10 @@ export interface DeviceSettings {
 
 const settings = defineTable<DeviceSettings[keyof DeviceSettings]>('setting');
 
-export function readSetting<Name extends keyof DeviceSettings>(store: Store, name: Name): DeviceSettings[Name] {
+export function readSetting<Name extends keyof DeviceSettings>(
+  store: Store,
+  name: Name,
+): DeviceSettings[Name] {
   return store.rows(settings, DEVICE).get(name) as DeviceSettings[Name];
 }
 

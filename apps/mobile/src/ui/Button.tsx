@@ -5,26 +5,44 @@ import { GUTTER, RADIUS, themedStyles, useTheme } from './theme';
 import { Touch, type TouchProps } from './Touch';
 
 const useStyles = themedStyles((theme) => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderRadius: RADIUS, borderWidth: 1 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+  },
   main: { backgroundColor: theme.accent, borderColor: theme.accent },
   plain: { borderColor: theme.outline },
   text: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center' },
 }));
 
-export function Button({ main, icon: Icon, ...props }: TouchProps & { main?: boolean; icon?: LucideIcon }): ReactElement {
+export function Button({
+  main,
+  icon: Icon,
+  ...props
+}: TouchProps & { main?: boolean; icon?: LucideIcon }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const tone = main ? 'surface' : 'accent';
   return (
     <Touch {...props} style={[styles.button, main ? styles.main : styles.plain]}>
       {Icon && <Icon size={18} color={theme[tone]} />}
-      <Text strong tone={tone} style={styles.text}>{props.label}</Text>
+      <Text strong tone={tone} style={styles.text}>
+        {props.label}
+      </Text>
     </Touch>
   );
 }
 
-export function IconButton({ icon: Icon, tone = 'muted', ...props }: TouchProps & { icon: LucideIcon; tone?: Tone }): ReactElement {
+export function IconButton({
+  icon: Icon,
+  tone = 'muted',
+  ...props
+}: TouchProps & { icon: LucideIcon; tone?: Tone }): ReactElement {
   return (
     <Touch {...props} style={useStyles().icon}>
       <Icon size={22} color={useTheme()[tone]} />

@@ -17,7 +17,9 @@ export function Choice({ chosen, ...props }: TouchProps & { chosen: boolean }): 
   return (
     <Touch role="radio" aria-checked={chosen} {...props} style={styles.row}>
       <Mark size={22} color={chosen ? theme.accent : theme.outline} />
-      <Text strong={chosen} style={styles.text}>{props.label}</Text>
+      <Text strong={chosen} style={styles.text}>
+        {props.label}
+      </Text>
     </Touch>
   );
 }

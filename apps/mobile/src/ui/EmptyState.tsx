@@ -13,19 +13,37 @@ const useStyles = themedStyles((theme) => ({
   text: { textAlign: 'center', maxWidth: 360 },
 }));
 
-export function EmptyState({ icon: Icon, title, hint, children }: { icon: LucideIcon; title: string; hint?: string; children?: ReactNode }): ReactElement {
+export function EmptyState({
+  icon: Icon,
+  title,
+  hint,
+  children,
+}: {
+  icon: LucideIcon;
+  title: string;
+  hint?: string;
+  children?: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <View aria-hidden style={styles.route}>
         <View style={styles.stop} />
         <View style={styles.rail} />
-        <View style={styles.station}><Icon size={32} color={useTheme().accent} /></View>
+        <View style={styles.station}>
+          <Icon size={32} color={useTheme().accent} />
+        </View>
         <View style={styles.rail} />
         <View style={styles.stop} />
       </View>
-      <Text level="title" role="status" style={styles.text}>{title}</Text>
-      {hint ? <Text tone="muted" style={styles.text}>{hint}</Text> : null}
+      <Text level="title" role="status" style={styles.text}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text tone="muted" style={styles.text}>
+          {hint}
+        </Text>
+      ) : null}
       {children}
     </ScrollView>
   );

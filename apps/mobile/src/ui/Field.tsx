@@ -12,7 +12,10 @@ function explain({ type, requirement }: v.BaseIssue<unknown>): string {
 }
 
 /** Checks a form by the schema that the server uses. `wording` replaces the general message for a field. */
-export function checkedBy<Values extends FieldValues>(schema: v.GenericSchema<Values>, wording: Record<string, string> = {}): Resolver<Values> {
+export function checkedBy<Values extends FieldValues>(
+  schema: v.GenericSchema<Values>,
+  wording: Record<string, string> = {},
+): Resolver<Values> {
   return (values) => {
     const result = v.safeParse(schema, values, { abortPipeEarly: true });
     if (result.success) return { values: result.output, errors: {} };
@@ -26,22 +29,53 @@ export function checkedBy<Values extends FieldValues>(schema: v.GenericSchema<Va
 
 const useStyles = themedStyles((theme) => ({
   field: { gap: 4 },
-  input: { minHeight: 48, paddingHorizontal: 12, borderWidth: 1, borderRadius: RADIUS, borderColor: theme.outline, color: theme.ink, fontSize: 16, fontFamily: fonts.regular },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: theme.outline,
+    color: theme.ink,
+    fontSize: 16,
+    fontFamily: fonts.regular,
+  },
   invalid: { borderColor: theme.danger },
 }));
 
-type Props<Values extends FieldValues> = TextInputProps & { control: Control<Values>; name: Path<Values>; label: string };
+type Props<Values extends FieldValues> = TextInputProps & {
+  control: Control<Values>;
+  name: Path<Values>;
+  label: string;
+};
 
-export function Field<Values extends FieldValues>({ control, name, label, ...props }: Props<Values>): ReactElement {
+export function Field<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  ...props
+}: Props<Values>): ReactElement {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const error = fieldState.error?.message;
   return (
     <View style={styles.field}>
-      <Text level="caption" strong aria-hidden>{label}</Text>
-      <TextInput {...props} {...{ ref, value, onBlur }} onChangeText={onChange} aria-label={label} aria-invalid={Boolean(error)} style={[styles.input, error ? styles.invalid : null]} />
-      {error ? <Text level="caption" tone="danger" role="alert">{error}</Text> : null}
+      <Text level="caption" strong aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        {...props}
+        {...{ ref, value, onBlur }}
+        onChangeText={onChange}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        style={[styles.input, error ? styles.invalid : null]}
+      />
+      {error ? (
+        <Text level="caption" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
     </View>
   );
 }

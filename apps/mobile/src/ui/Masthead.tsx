@@ -23,9 +23,21 @@ const useStyles = themedStyles((theme) => ({
 function AccountButton(): ReactElement {
   const account = useActiveAccount();
   const navigation = useAppNavigation();
-  if (!account) return <IconButton icon={CircleUser} tone="onMasthead" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />;
+  if (!account)
+    return (
+      <IconButton
+        icon={CircleUser}
+        tone="onMasthead"
+        label={t('signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
   return (
-    <Touch testID="account-button" label={t('accounts', { name: account.displayName })} onPress={() => navigation.navigate('Accounts')}>
+    <Touch
+      testID="account-button"
+      label={t('accounts', { name: account.displayName })}
+      onPress={() => navigation.navigate('Accounts')}
+    >
       <Avatar name={account.displayName} company={account.type === 'company'} />
     </Touch>
   );
@@ -47,11 +59,24 @@ export function Masthead({ title, subtitle, tab, children }: MastheadProps): Rea
       <View style={[styles.block, { paddingTop: useSafeAreaInsets().top + 10 }]}>
         <View style={styles.bar}>
           {!tab && navigation.canGoBack() && (
-            <View style={styles.back}><IconButton icon={ArrowLeft} tone="onMasthead" label={t('back')} onPress={() => navigation.goBack()} /></View>
+            <View style={styles.back}>
+              <IconButton
+                icon={ArrowLeft}
+                tone="onMasthead"
+                label={t('back')}
+                onPress={() => navigation.goBack()}
+              />
+            </View>
           )}
           <View style={styles.titles}>
-            <Text level="title" tone="onMasthead" role="heading" maxFontSizeMultiplier={1.5}>{title}</Text>
-            {subtitle ? <Text level="caption" tone="onMasthead">{subtitle}</Text> : null}
+            <Text level="title" tone="onMasthead" role="heading" maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text level="caption" tone="onMasthead">
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           {tab && <AccountButton />}
         </View>

@@ -13,11 +13,17 @@ const useStyles = themedStyles((theme) => ({
 
 export function Notices(): ReactElement {
   const styles = useStyles();
-  const notices = [useOffline() && t('offline'), useNeedsUpdate() && t('update'), useStored((store) => store.failing) && t('cannotSave')];
+  const notices = [
+    useOffline() && t('offline'),
+    useNeedsUpdate() && t('update'),
+    useStored((store) => store.failing) && t('cannotSave'),
+  ];
   return (
     <View aria-live="polite">
       {notices.filter(Boolean).map((notice) => (
-        <Text key={String(notice)} level="caption" strong tone="surface" style={styles.notice}>{notice}</Text>
+        <Text key={String(notice)} level="caption" strong tone="surface" style={styles.notice}>
+          {notice}
+        </Text>
       ))}
     </View>
   );

@@ -15,7 +15,12 @@ export function Page({ children, ...masthead }: MastheadProps & { children: Reac
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Masthead {...masthead} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>{children}</ScrollView>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
     </KeyboardAvoidingView>
   );
 }

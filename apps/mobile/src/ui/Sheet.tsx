@@ -9,21 +9,44 @@ import { GUTTER, themedStyles } from './theme';
 
 const useStyles = themedStyles((theme) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: '#00000088' },
-  sheet: { width: '100%', maxWidth: 560, maxHeight: '80%', backgroundColor: theme.surface, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '80%',
+    backgroundColor: theme.surface,
+    borderTopLeftRadius: 12,
+    borderTopRightRadius: 12,
+  },
   head: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: GUTTER },
   title: { flex: 1 },
   body: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));
 
-export function Sheet({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: useSafeAreaInsets().bottom }]}>
           <View style={styles.head}>
-            <Text level="title" role="heading" style={styles.title}>{title}</Text>
+            <Text level="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </View>
           <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>

@@ -15,6 +15,11 @@ const styles = StyleSheet.create({
 
 export function Touch({ label, style, ...props }: TouchProps): ReactElement {
   return (
-    <Pressable role="button" aria-label={label} {...props} style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]} />
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...props}
+      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+    />
   );
 }

@@ -8,7 +8,12 @@ export function dayLabel(date: string): string {
   const label =
     labels.get(date) ??
     new Date(`${date}T12:00:00Z`)
-      .toLocaleDateString(language === 'en' ? 'en-GB' : language, { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' })
+      .toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+        weekday: 'short',
+        day: 'numeric',
+        month: 'short',
+        timeZone: 'UTC',
+      })
       .replace(',', '');
   labels.set(date, label);
   return label;

@@ -3,10 +3,31 @@ import { darken, getContrast, lighten, mix, toHex } from 'color2k';
 import { createContext, use } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-const light = { surface: '#ffffff', band: '#f0f2f5', line: '#d9dde3', outline: '#7a8390', ink: '#14181f', muted: '#565f6c', danger: '#b3261e', warning: '#7a4d00' };
-const dark = { surface: '#14171c', band: '#1f242b', line: '#323943', outline: '#7c8694', ink: '#eef1f5', muted: '#a3acb9', danger: '#ff9d94', warning: '#f0c062' };
+const light = {
+  surface: '#ffffff',
+  band: '#f0f2f5',
+  line: '#d9dde3',
+  outline: '#7a8390',
+  ink: '#14181f',
+  muted: '#565f6c',
+  danger: '#b3261e',
+  warning: '#7a4d00',
+};
+const dark = {
+  surface: '#14171c',
+  band: '#1f242b',
+  line: '#323943',
+  outline: '#7c8694',
+  ink: '#eef1f5',
+  muted: '#a3acb9',
+  danger: '#ff9d94',
+  warning: '#f0c062',
+};
 
-export type Theme = Record<keyof typeof light | 'accent' | 'masthead' | 'onMasthead' | 'mastheadBand', string>;
+export type Theme = Record<
+  keyof typeof light | 'accent' | 'masthead' | 'onMasthead' | 'mastheadBand',
+  string
+>;
 
 export const TOUCH_SIZE = 44;
 export const GUTTER = 16;
@@ -15,7 +36,16 @@ export const WIDE = 900;
 // A browser needs a family to show while ours loads; a phone takes one name only.
 const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 export const fonts = { regular: `FiraSans-Regular${fallback}`, strong: `FiraSans-SemiBold${fallback}` };
-export const trackColours = ['#d1495b', '#2a9d8f', '#e09f3e', '#7b61c9', '#3a86c8', '#6a994e', '#c2579a', '#8d6e52'];
+export const trackColours = [
+  '#d1495b',
+  '#2a9d8f',
+  '#e09f3e',
+  '#7b61c9',
+  '#3a86c8',
+  '#6a994e',
+  '#c2579a',
+  '#8d6e52',
+];
 
 function withContrast(colour: string, ground: string, ratio: number, shift: typeof darken): string {
   let adjusted = colour;
@@ -42,7 +72,9 @@ export function useTheme(): Theme {
 }
 
 /** A hook for styles that depend on the theme. They are built once per theme. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles): () => Styles {
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
   const built = new WeakMap<Theme, Styles>();
   return function useStyles(): Styles {
     const theme = useTheme();

@@ -8,7 +8,12 @@ export interface Limit {
 }
 
 /** Counts in one statement in the database, so the limit holds across processes, restarts and parallel requests. */
-export async function spendAttempt(db: Database, subject: string, { most, perMs }: Limit, now: number): Promise<void> {
+export async function spendAttempt(
+  db: Database,
+  subject: string,
+  { most, perMs }: Limit,
+  now: number,
+): Promise<void> {
   const { used } = await db
     .insertInto('attempts')
     .values({ subject, used: 1, resets_at: now + perMs })

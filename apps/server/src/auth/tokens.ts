@@ -15,7 +15,11 @@ function hashOf(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-export async function issueToken(db: Database, email: string, now: number): Promise<SignIn & { token: string }> {
+export async function issueToken(
+  db: Database,
+  email: string,
+  now: number,
+): Promise<SignIn & { token: string }> {
   const { id: userId } = await db
     .insertInto('users')
     .values({ id: newId(), email })
@@ -23,13 +27,24 @@ export async function issueToken(db: Database, email: string, now: number): Prom
     .returning('id')
     .executeTakeFirstOrThrow();
   const [sessionId, token] = [newId(), randomBytes(32).toString('base64url')];
-  await db.insertInto('sign_ins').values({ id: sessionId, user_id: userId, token_hash: hashOf(token), last_used_at: now }).execute();
+  await db
+    .insertInto('sign_ins')
+    .values({ id: sessionId, user_id: userId, token_hash: hashOf(token), last_used_at: now })
+    .execute();
   return { token, userId, sessionId };
 }
 
-export async function authenticate(db: Database, authorization: string | undefined, now: number): Promise<SignIn> {
+export async function authenticate(
+  db: Database,
+  authorization: string | undefined,
+  now: number,
+): Promise<SignIn> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
-  const signIn = await db.selectFrom('sign_ins').selectAll().where('token_hash', '=', hashOf(token)).executeTakeFirst();
+  const signIn = await db
+    .selectFrom('sign_ins')
+    .selectAll()
+    .where('token_hash', '=', hashOf(token))
+    .executeTakeFirst();
   if (!signIn || signIn.last_used_at + TOKEN_LIFE_MS <= now) throw new Refusal(unauthorised);
   // Once an hour is exact enough, and keeps reads from writing.
   if (signIn.last_used_at + HOUR_MS < now) {

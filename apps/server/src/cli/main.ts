@@ -7,7 +7,8 @@ import { startServer } from '../server';
 import { readSettings } from '../settings';
 
 function portNumber(text: string): number {
-  if (!/^\d+$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError('Give a number from 0 to 65535.');
+  if (!/^\d+$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('Give a number from 0 to 65535.');
   return Number(text);
 }
 
@@ -47,9 +48,17 @@ program
     const db = await openDatabase(options.data, readSettings(process.env).DATABASE_URL);
     const result = await importProgramme(db, bytes, options, Date.now()).finally(() => db.destroy());
     for (const warning of result.warnings) console.error(`Warning: ${warning}`);
-    const counts = Object.entries(result.changes).map(([kind, ids]) => `${ids.length} ${kind}`).join(', ');
-    const outcome = options.dryRun ? 'Nothing was kept.' : options.publish ? 'Published.' : 'Kept as a draft; add --publish to release it.';
-    console.log(options.json ? JSON.stringify(result) : `${result.sessions.length} sessions: ${counts}. ${outcome}`);
+    const counts = Object.entries(result.changes)
+      .map(([kind, ids]) => `${ids.length} ${kind}`)
+      .join(', ');
+    const outcome = options.dryRun
+      ? 'Nothing was kept.'
+      : options.publish
+        ? 'Published.'
+        : 'Kept as a draft; add --publish to release it.';
+    console.log(
+      options.json ? JSON.stringify(result) : `${result.sessions.length} sessions: ${counts}. ${outcome}`,
+    );
   });
 
 program.parseAsync().catch((error: Error) => {

@@ -7,5 +7,9 @@ export async function readFact(db: Database, name: Fact): Promise<string | undef
 }
 
 export async function writeFact(db: Database, name: Fact, value: string): Promise<void> {
-  await db.insertInto('facts').values({ name, value }).onConflict((row) => row.column('name').doUpdateSet({ value })).execute();
+  await db
+    .insertInto('facts')
+    .values({ name, value })
+    .onConflict((row) => row.column('name').doUpdateSet({ value }))
+    .execute();
 }

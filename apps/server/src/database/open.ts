@@ -9,11 +9,17 @@ const migrations = { '001-core': core };
 
 function sqlite(dataFolder: string): Dialect {
   const database = new Sqlite(join(dataFolder, 'conference.sqlite'), { timeout: 15_000 });
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
     database.pragma(pragma);
   }
   // A transaction that reads first and writes later would fail, not wait, while a command writes beside the server.
-  const prepare = (source: string): Sqlite.Statement => database.prepare(source === 'begin' ? 'begin immediate' : source);
+  const prepare = (source: string): Sqlite.Statement =>
+    database.prepare(source === 'begin' ? 'begin immediate' : source);
   return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
@@ -26,7 +32,10 @@ function postgres(connectionString: string): Dialect {
 
 export async function openDatabase(dataFolder: string, databaseUrl: string | undefined): Promise<Database> {
   const db = new Kysely<Tables>({ dialect: databaseUrl ? postgres(databaseUrl) : sqlite(dataFolder) });
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
   if (!error) return db;
   await db.destroy();
   throw error;

@@ -6,8 +6,16 @@ import type { Database } from '../database/tables';
 import { type Route, route } from '../http/route';
 
 /** A star that was taken back stays as a row, so that an older tap from another device cannot revive it. */
-async function recordTap(db: Database, userId: string, sessionId: string, starred: boolean, at: number): Promise<boolean> {
-  if (!(await db.selectFrom('published_sessions').select('id').where('id', '=', sessionId).executeTakeFirst())) {
+async function recordTap(
+  db: Database,
+  userId: string,
+  sessionId: string,
+  starred: boolean,
+  at: number,
+): Promise<boolean> {
+  if (
+    !(await db.selectFrom('published_sessions').select('id').where('id', '=', sessionId).executeTakeFirst())
+  ) {
     throw new Refusal(unknownSession);
   }
   const standing = await db

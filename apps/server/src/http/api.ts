@@ -11,8 +11,13 @@ import type { Route } from './route';
 function validated(schema: v.GenericSchema | undefined, input: unknown): unknown {
   const result = schema && v.safeParse(schema, input, { abortPipeEarly: true });
   if (!result?.issues) return result?.output;
-  const faults = result.issues.slice(0, 20).map((issue) => [v.getDotPath(issue) ?? 'body', issue.message] as const);
-  throw new Refusal(invalid, { message: faults.map((fault) => fault.join(': ')).join('; '), fields: Object.fromEntries(faults) });
+  const faults = result.issues
+    .slice(0, 20)
+    .map((issue) => [v.getDotPath(issue) ?? 'body', issue.message] as const);
+  throw new Refusal(invalid, {
+    message: faults.map((fault) => fault.join(': ')).join('; '),
+    fields: Object.fromEntries(faults),
+  });
 }
 
 function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
@@ -25,7 +30,11 @@ export function serveApi(app: FastifyInstance, routes: Route[], db: Database, cl
   app.setErrorHandler<FastifyError | Refusal>((error, _request, reply) => {
     const refusal = asRefusal(error);
     if (!refusal) console.error(error.stack);
-    const { code, message, fields } = refusal ?? { code: 'internal', message: 'The server failed. Try again.', fields: undefined };
+    const { code, message, fields } = refusal ?? {
+      code: 'internal',
+      message: 'The server failed. Try again.',
+      fields: undefined,
+    };
     return reply.code(refusal?.status ?? 500).send({ error: { code, message, fields } } satisfies ErrorReply);
   });
 
@@ -52,7 +61,10 @@ export function serveApi(app: FastifyInstance, routes: Route[], db: Database, cl
           now,
         } as never);
         if (output instanceof Prepared) return output.send(request, reply);
-        return reply.header('cache-control', 'no-store').code(endpoint.output ? 200 : 204).send(output);
+        return reply
+          .header('cache-control', 'no-store')
+          .code(endpoint.output ? 200 : 204)
+          .send(output);
       },
     });
   }

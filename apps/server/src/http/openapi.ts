@@ -14,7 +14,12 @@ function json(schema: v.GenericSchema): object {
 
 function parameters(place: 'path' | 'query', object: v.GenericSchema | undefined): object[] {
   const { properties = {}, required = [] } = object ? schemaOf(object) : {};
-  return Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: required.includes(name), schema }));
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema,
+  }));
 }
 
 export function openApiDocument(endpoints: Endpoint[]): object {

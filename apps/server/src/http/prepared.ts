@@ -24,7 +24,8 @@ export class Prepared<Value> {
       this.brotli ??= brotliCompressSync(this.plain, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } });
       return reply.header('content-encoding', 'br').send(this.brotli);
     }
-    if (accepted.includes('gzip')) return reply.header('content-encoding', 'gzip').send((this.gzip ??= gzipSync(this.plain)));
+    if (accepted.includes('gzip'))
+      return reply.header('content-encoding', 'gzip').send((this.gzip ??= gzipSync(this.plain)));
     return reply.send(this.plain);
   }
 }

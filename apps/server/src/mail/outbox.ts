@@ -16,11 +16,20 @@ export interface MailOutbox {
   stop(): Promise<void>;
 }
 
-export function startMailOutbox(db: Database, keyring: Keyring, send: SendMail, clock: () => number): MailOutbox {
+export function startMailOutbox(
+  db: Database,
+  keyring: Keyring,
+  send: SendMail,
+  clock: () => number,
+): MailOutbox {
   async function deliver({ id, sealed, due_at, expires_at, failures }: Tables['mail_outbox']): Promise<void> {
     const postpone = (ms: number): Promise<{ numUpdatedRows: bigint }> =>
-      db.updateTable('mail_outbox').set({ due_at: clock() + ms, failures: failures + 1 }).where('id', '=', id)
-        .where('due_at', ms === LEASE_MS ? '=' : '>=', due_at).executeTakeFirstOrThrow();
+      db
+        .updateTable('mail_outbox')
+        .set({ due_at: clock() + ms, failures: failures + 1 })
+        .where('id', '=', id)
+        .where('due_at', ms === LEASE_MS ? '=' : '>=', due_at)
+        .executeTakeFirstOrThrow();
     if (!(await postpone(LEASE_MS)).numUpdatedRows) return;
     try {
       if (clock() < expires_at) await send(JSON.parse(keyring.unseal(sealed)) as Mail);
@@ -34,7 +43,13 @@ export function startMailOutbox(db: Database, keyring: Keyring, send: SendMail, 
 
   async function drain(): Promise<void> {
     for (;;) {
-      const due = await db.selectFrom('mail_outbox').selectAll().where('due_at', '<=', clock()).orderBy('due_at').limit(AT_ONCE).execute();
+      const due = await db
+        .selectFrom('mail_outbox')
+        .selectAll()
+        .where('due_at', '<=', clock())
+        .orderBy('due_at')
+        .limit(AT_ONCE)
+        .execute();
       if (due.length === 0) return;
       await Promise.all(due.map(deliver));
     }
@@ -51,7 +66,10 @@ export function startMailOutbox(db: Database, keyring: Keyring, send: SendMail, 
     wake,
     async add(tx, mail, expiresAt) {
       const sealed = keyring.seal(JSON.stringify(mail));
-      await tx.insertInto('mail_outbox').values({ id: newId(), sealed, due_at: clock(), expires_at: expiresAt, failures: 0 }).execute();
+      await tx
+        .insertInto('mail_outbox')
+        .values({ id: newId(), sealed, due_at: clock(), expires_at: expiresAt, failures: 0 })
+        .execute();
     },
     async stop() {
       clearInterval(timer);

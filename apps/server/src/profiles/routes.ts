@@ -6,7 +6,11 @@ import type { Database } from '../database/tables';
 import { type Route, route } from '../http/route';
 
 async function findProfile(db: Database, userId: string): Promise<Profile | undefined> {
-  const user = await db.selectFrom('users').select('profile_json').where('id', '=', userId).executeTakeFirst();
+  const user = await db
+    .selectFrom('users')
+    .select('profile_json')
+    .where('id', '=', userId)
+    .executeTakeFirst();
   return user?.profile_json ? (JSON.parse(user.profile_json) as Profile) : undefined;
 }
 
@@ -19,9 +23,16 @@ export function profileRoutes(db: Database): Route[] {
     }),
     route(putMe, async ({ userId, body }) => {
       const profile = v.parse(Profile, { ...(await findProfile(db, userId)), ...body, userId });
-      await db.updateTable('users').set({ profile_json: JSON.stringify(profile) }).where('id', '=', userId).execute();
+      await db
+        .updateTable('users')
+        .set({ profile_json: JSON.stringify(profile) })
+        .where('id', '=', userId)
+        .execute();
       return profile;
     }),
-    route(deleteMe, async ({ userId }) => void (await db.deleteFrom('users').where('id', '=', userId).execute())),
+    route(
+      deleteMe,
+      async ({ userId }) => void (await db.deleteFrom('users').where('id', '=', userId).execute()),
+    ),
   ];
 }

@@ -12,10 +12,19 @@ export async function readWorkingDraft(db: Database): Promise<Draft | undefined>
   const activeId = await readFact(db, 'active_edition');
   const editions = db.selectFrom('editions').selectAll();
   const row = await (activeId ? editions.where('id', '=', activeId) : editions).executeTakeFirst();
-  return row && { ...(JSON.parse(row.draft_json) as ProgrammeContent), edition: JSON.parse(row.edition_json) as Edition };
+  return (
+    row && {
+      ...(JSON.parse(row.draft_json) as ProgrammeContent),
+      edition: JSON.parse(row.edition_json) as Edition,
+    }
+  );
 }
 
 export async function saveDraft(db: Database, { edition, ...content }: Draft): Promise<void> {
   const row = { edition_json: JSON.stringify(edition), draft_json: JSON.stringify(content) };
-  await db.insertInto('editions').values({ id: edition.id, ...row }).onConflict((same) => same.column('id').doUpdateSet(row)).execute();
+  await db
+    .insertInto('editions')
+    .values({ id: edition.id, ...row })
+    .onConflict((same) => same.column('id').doUpdateSet(row))
+    .execute();
 }

@@ -22,28 +22,54 @@ export interface ImportResult {
   warnings: string[];
 }
 
-function editionFor({ name, venueName, timezone, sessions }: SourceProgramme, stored: Edition | undefined): Edition {
+function editionFor(
+  { name, venueName, timezone, sessions }: SourceProgramme,
+  stored: Edition | undefined,
+): Edition {
   const dates = sessions.map(({ startMs }) => wallClock(startMs, timezone).date).sort();
   const [startDate = '', endDate = ''] = [dates[0], dates.at(-1)];
-  const edition = stored ?? { id: newId(), name, venueName, active: false, accentColour: DEFAULT_ACCENT, logoUrl: null };
+  const edition = stored ?? {
+    id: newId(),
+    name,
+    venueName,
+    active: false,
+    accentColour: DEFAULT_ACCENT,
+    logoUrl: null,
+  };
   return { ...edition, timezone, startDate, endDate, year: Number(startDate.slice(0, 4)) };
 }
 
-export async function importProgramme(db: Database, bytes: Uint8Array, options: ImportOptions, now: number): Promise<ImportResult> {
+export async function importProgramme(
+  db: Database,
+  bytes: Uint8Array,
+  options: ImportOptions,
+  now: number,
+): Promise<ImportResult> {
   const fallback = (await readWorkingDraft(db))?.edition.timezone;
   const source = readFrabXml(bytes, { chosen: options.timezone, fallback });
   return db.transaction().execute(async (tx) => {
     const stored = await readWorkingDraft(tx);
     const edition = editionFor(source, stored?.edition);
-    const { content, changes } = mergeProgramme(stored ?? { sessions: [], speakers: [], rooms: [] }, source.sessions, edition, newId);
+    const { content, changes } = mergeProgramme(
+      stored ?? { sessions: [], speakers: [], rooms: [] },
+      source.sessions,
+      edition,
+      newId,
+    );
     if (!options.dryRun) {
       if (stored && !options.force && changes.removed.length * 2 > stored.sessions.length) {
-        throw new ImportError(`The file would remove ${changes.removed.length} of ${stored.sessions.length} sessions. Add --force if that is right.`);
+        throw new ImportError(
+          `The file would remove ${changes.removed.length} of ${stored.sessions.length} sessions. Add --force if that is right.`,
+        );
       }
       const draft = { ...content, edition };
       await (options.publish ? publish(tx, draft, now) : saveDraft(tx, draft));
     }
-    const sessions = source.sessions.map(({ room, defaulted }, index) => ({ ...content.sessions[index], room, defaulted }));
+    const sessions = source.sessions.map(({ room, defaulted }, index) => ({
+      ...content.sessions[index],
+      room,
+      defaulted,
+    }));
     return { sessions, changes, warnings: source.warnings };
   });
 }

@@ -19,16 +19,23 @@ export function programmeRoutes(db: Database): Route[] {
     partOf: (release: Release) => Part,
     since: string | undefined,
   ): Promise<Prepared<Part & { base: string | null; removed: string[] }>> {
-    const known = since ? await db.selectFrom('releases').select('id').where('id', '=', since).executeTakeFirst() : undefined;
+    const known = since
+      ? await db.selectFrom('releases').select('id').where('id', '=', since).executeTakeFirst()
+      : undefined;
     const reply = await cache.reply(`${name}/${known?.id}`, async (release) => {
       const base = known && (await findRelease(db, known.id));
-      return differenceBetween(base?.edition.id === release.edition.id ? partOf(base) : undefined, partOf(release));
+      return differenceBetween(
+        base?.edition.id === release.edition.id ? partOf(base) : undefined,
+        partOf(release),
+      );
     });
     return ofActiveEdition(reply);
   }
 
   return [
-    route(api.getActiveEdition, async () => ofActiveEdition(await cache.reply('edition', ({ edition }) => edition))),
+    route(api.getActiveEdition, async () =>
+      ofActiveEdition(await cache.reply('edition', ({ edition }) => edition)),
+    ),
     route(api.listSessions, async () => (await cache.reply('sessions', ({ sessions }) => sessions)) ?? []),
     route(api.listRooms, async () => (await cache.reply('rooms', ({ rooms }) => rooms)) ?? []),
     route(api.listSpeakers, async () => (await cache.reply('speakers', ({ speakers }) => speakers)) ?? []),

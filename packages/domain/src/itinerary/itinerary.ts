@@ -12,8 +12,24 @@ export interface Itinerary {
 function entryOfDropped(id: string, { title, start, end, timezone }: KeptSession): Entry {
   const { startMs, endMs } = intervalOf({ start, end });
   return {
-    session: { id, title, start, end, type: 'session', track: '', roomId: null, speakerIds: [], cancelled: false },
-    ...{ startMs, endMs, from: wallClock(startMs, timezone), to: wallClock(endMs, timezone), room: undefined },
+    session: {
+      id,
+      title,
+      start,
+      end,
+      type: 'session',
+      track: '',
+      roomId: null,
+      speakerIds: [],
+      cancelled: false,
+    },
+    ...{
+      startMs,
+      endMs,
+      from: wallClock(startMs, timezone),
+      to: wallClock(endMs, timezone),
+      room: undefined,
+    },
   };
 }
 
@@ -28,6 +44,10 @@ export function buildItinerary(stars: ReadonlyMap<string, KeptSession>, timetabl
     entries.push(entry);
     if (!current) flags.set(entry, 'dropped');
   }
-  for (const entry of findConflicts(entries.filter((each) => !each.session.cancelled && !flags.has(each)))) flags.set(entry, 'conflict');
-  return { entries: entries.sort((a, b) => a.startMs - b.startMs || a.session.title.localeCompare(b.session.title)), flags };
+  for (const entry of findConflicts(entries.filter((each) => !each.session.cancelled && !flags.has(each))))
+    flags.set(entry, 'conflict');
+  return {
+    entries: entries.sort((a, b) => a.startMs - b.startMs || a.session.title.localeCompare(b.session.title)),
+    flags,
+  };
 }

@@ -77,7 +77,14 @@ export class Timetable {
       .map((session) => {
         const from = momentOf(session.start);
         const to = momentOf(session.end);
-        return { session, from, to, startMs: from.ms, endMs: to.ms, room: this.rooms.get(session.roomId ?? '') };
+        return {
+          session,
+          from,
+          to,
+          startMs: from.ms,
+          endMs: to.ms,
+          room: this.rooms.get(session.roomId ?? ''),
+        };
       })
       .sort(compareEntries);
 
@@ -110,7 +117,9 @@ export class Timetable {
   sessionRooms(): Room[] {
     const used = new Set(this.entries.map((entry) => entry.room));
     const collator = new Intl.Collator(undefined, { numeric: true });
-    return [...this.rooms.values()].filter((room) => used.has(room)).sort((a, b) => collator.compare(a.name, b.name));
+    return [...this.rooms.values()]
+      .filter((room) => used.has(room))
+      .sort((a, b) => collator.compare(a.name, b.name));
   }
 
   /** Today while the edition runs, else its next day, else its first. */

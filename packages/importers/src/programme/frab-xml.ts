@@ -23,7 +23,10 @@ const parser = new XMLParser({
   alwaysCreateTextNode: true,
   isArray: (_name, _path, _leaf, isAttribute) => !isAttribute,
 });
-const htmlToText = compile({ wordwrap: false, selectors: [{ selector: 'a', options: { hideLinkHrefIfSameAsText: true } }] });
+const htmlToText = compile({
+  wordwrap: false,
+  selectors: [{ selector: 'a', options: { hideLinkHrefIfSameAsText: true } }],
+});
 
 function children(node: XmlNode | undefined, name: string): XmlNode[] {
   const found = node?.[name];
@@ -36,7 +39,8 @@ function text(node: XmlNode | undefined, name: string): string {
 }
 
 function minutesOf(clock: string, place: string): number {
-  const [, days = 0, hours, minutes] = /^(?:(\d+)[:.](?=\d+:\d\d:\d\d$))?(\d+):([0-5]\d)(?::\d\d)?$/.exec(clock) ?? [];
+  const [, days = 0, hours, minutes] =
+    /^(?:(\d+)[:.](?=\d+:\d\d:\d\d$))?(\d+):([0-5]\d)(?::\d\d)?$/.exec(clock) ?? [];
   if (!hours) throw new ImportError(`${place}: "${clock}" is not a time as HH:MM.`);
   return (Number(days) * 24 + Number(hours)) * 60 + Number(minutes);
 }
@@ -57,11 +61,15 @@ function parseXml(bytes: Uint8Array): XmlNode {
   try {
     xml = new TextDecoder('utf-8', { fatal: true }).decode(bytes).trimStart();
   } catch {
-    throw new ImportError('The file is not UTF-8 text. Export the schedule as frab XML again, or save it as UTF-8.');
+    throw new ImportError(
+      'The file is not UTF-8 text. Export the schedule as frab XML again, or save it as UTF-8.',
+    );
   }
-  if (xml.includes('<!ENTITY')) throw new ImportError('The file declares XML entities, which a schedule never needs.');
+  if (xml.includes('<!ENTITY'))
+    throw new ImportError('The file declares XML entities, which a schedule never needs.');
   const validity = XMLValidator.validate(xml);
-  if (validity !== true) throw new ImportError(`The file is not whole frab XML. Line ${validity.err.line}: ${validity.err.msg}`);
+  if (validity !== true)
+    throw new ImportError(`The file is not whole frab XML. Line ${validity.err.line}: ${validity.err.msg}`);
   const [schedule] = children(parser.parse(xml) as XmlNode, 'schedule');
   if (!schedule) throw new ImportError('The file has no <schedule>, so it is not frab or Pentabarf XML.');
   return schedule;
@@ -73,17 +81,24 @@ function instantOf(written: string, addedDays: number, timezone: string, place: 
     const local = Temporal.PlainDateTime.from(written).add({ days: addedDays });
     return local.toZonedDateTime(timezone, { disambiguation: 'reject' }).epochMilliseconds;
   } catch {
-    throw new ImportError(`${place}: "${written}" is no date and time, or a clock change in ${timezone} skips or repeats it.`);
+    throw new ImportError(
+      `${place}: "${written}" is no date and time, or a clock change in ${timezone} skips or repeats it.`,
+    );
   }
 }
 
 /** Reads frab or Pentabarf XML. `zone` is used for times without an offset, and wins over the file's own zone. */
-export function readFrabXml(bytes: Uint8Array, zone: { chosen?: string; fallback?: string } = {}): SourceProgramme {
+export function readFrabXml(
+  bytes: Uint8Array,
+  zone: { chosen?: string; fallback?: string } = {},
+): SourceProgramme {
   const schedule = parseXml(bytes);
   const [conference] = children(schedule, 'conference');
   const timezone = zone.chosen ?? (text(conference, 'time_zone_name') || zone.fallback);
-  if (!timezone) throw new ImportError('The file names no time zone. Give one, such as --timezone Europe/Madrid.');
-  if (!isTimeZone(timezone)) throw new ImportError(`"${timezone}" is no time zone. Give one, such as --timezone Europe/Madrid.`);
+  if (!timezone)
+    throw new ImportError('The file names no time zone. Give one, such as --timezone Europe/Madrid.');
+  if (!isTimeZone(timezone))
+    throw new ImportError(`"${timezone}" is no time zone. Give one, such as --timezone Europe/Madrid.`);
   const dayChange = minutesOf(text(conference, 'day_change') || '00:00', '<day_change>');
   const warnings: string[] = [];
 
@@ -108,7 +123,10 @@ export function readFrabXml(bytes: Uint8Array, zone: { chosen?: string; fallback
         sourceId: text(event, '@guid') || text(event, '@id') || null,
         type: typeOf(text(event, 'type')),
         title: title || 'Untitled',
-        description: [...new Set([text(event, 'abstract'), text(event, 'description')])].filter(Boolean).map(readable).join('\n\n'),
+        description: [...new Set([text(event, 'abstract'), text(event, 'description')])]
+          .filter(Boolean)
+          .map(readable)
+          .join('\n\n'),
         track: text(event, 'track'),
         room: text(event, 'room') || text(room, '@name') || null,
         startMs,
@@ -120,7 +138,9 @@ export function readFrabXml(bytes: Uint8Array, zone: { chosen?: string; fallback
   };
 
   const sessions = children(schedule, 'day').flatMap((day) =>
-    children(day, 'room').flatMap((room) => children(room, 'event').flatMap((event) => readEvent(event, room, day))),
+    children(day, 'room').flatMap((room) =>
+      children(room, 'event').flatMap((event) => readEvent(event, room, day)),
+    ),
   );
   if (sessions.length === 0) throw new ImportError('The file holds no scheduled event.');
   const venueName = text(conference, 'venue') || text(conference, 'city');

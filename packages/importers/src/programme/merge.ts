@@ -28,14 +28,28 @@ function matchSessions(stored: Session[], source: SourceSession[]): (Session | u
 }
 
 /** The draft after an import. Ids, room positions and whatever else the file does not carry are kept. */
-export function mergeProgramme(draft: ProgrammeContent, source: SourceSession[], edition: Edition, newId: () => string): Merged {
+export function mergeProgramme(
+  draft: ProgrammeContent,
+  source: SourceSession[],
+  edition: Edition,
+  newId: () => string,
+): Merged {
   const editionId = edition.id;
   const rooms = [...draft.rooms];
   const roomsByName = new Map(rooms.map((room) => [room.name, room]));
   function roomNamed(name: string): Room {
     const known = roomsByName.get(name);
     if (known) return known;
-    const room: Room = { id: newId(), editionId, name, floor: null, lon: null, lat: null, kind: 'room', service: null };
+    const room: Room = {
+      id: newId(),
+      editionId,
+      name,
+      floor: null,
+      lon: null,
+      lat: null,
+      kind: 'room',
+      service: null,
+    };
     roomsByName.set(name, room);
     rooms.push(room);
     return room;
@@ -43,7 +57,8 @@ export function mergeProgramme(draft: ProgrammeContent, source: SourceSession[],
   const storedSpeakers = new Map(draft.speakers.map((speaker) => [speaker.name, speaker]));
   const speakers = new Map<string, Speaker>();
   function speakerId(name: string): string {
-    const speaker = speakers.get(name) ?? storedSpeakers.get(name) ?? { id: newId(), name, organisation: '', bio: '', photoUrl: null };
+    const speaker = speakers.get(name) ??
+      storedSpeakers.get(name) ?? { id: newId(), name, organisation: '', bio: '', photoUrl: null };
     speakers.set(name, speaker);
     return speaker.id;
   }
@@ -52,21 +67,25 @@ export function mergeProgramme(draft: ProgrammeContent, source: SourceSession[],
   const kept = new Set(matches);
   const removed = draft.sessions.filter((session) => !kept.has(session)).map(({ id }) => id);
   const changes: Merged['changes'] = { added: [], changed: [], removed };
-  const sessions = source.map(({ sourceId, type, title, description, track, room, startMs, endMs, speakers: names }, index) => {
-    const before = matches[index];
-    const session: Session = {
-      ...(before ?? { id: newId(), editionId, tags: [], cancelled: false }),
-      ...{ sourceId, type, title, description, track },
-      roomId: room === null ? null : roomNamed(room).id,
-      start: zonedIso(startMs, edition.timezone),
-      end: zonedIso(endMs, edition.timezone),
-      speakerIds: names.map(speakerId),
-    };
-    if (!before) changes.added.push(session.id);
-    else if ((['title', 'start', 'end', 'roomId'] as const).some((field) => before[field] !== session[field])) {
-      changes.changed.push(session.id);
-    }
-    return session;
-  });
+  const sessions = source.map(
+    ({ sourceId, type, title, description, track, room, startMs, endMs, speakers: names }, index) => {
+      const before = matches[index];
+      const session: Session = {
+        ...(before ?? { id: newId(), editionId, tags: [], cancelled: false }),
+        ...{ sourceId, type, title, description, track },
+        roomId: room === null ? null : roomNamed(room).id,
+        start: zonedIso(startMs, edition.timezone),
+        end: zonedIso(endMs, edition.timezone),
+        speakerIds: names.map(speakerId),
+      };
+      if (!before) changes.added.push(session.id);
+      else if (
+        (['title', 'start', 'end', 'roomId'] as const).some((field) => before[field] !== session[field])
+      ) {
+        changes.changed.push(session.id);
+      }
+      return session;
+    },
+  );
   return { content: { sessions, rooms, speakers: [...speakers.values()] }, changes };
 }

@@ -46,7 +46,10 @@ export function activeOwner(store: Store): string {
 }
 
 export function activation(account: Account): Change[] {
-  return [put(accounts, DEVICE, account.id, { ...account, lastUsedAt: Date.now() }), setting('activeAccountId', account.id)];
+  return [
+    put(accounts, DEVICE, account.id, { ...account, lastUsedAt: Date.now() }),
+    setting('activeAccountId', account.id),
+  ];
 }
 
 /** Local and immediate, so it works offline. */

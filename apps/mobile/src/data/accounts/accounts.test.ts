@@ -30,7 +30,8 @@ test('a device holds five accounts, and none twice', async () => {
 
 test('signing out offline erases that account from the disk, and no other', async () => {
   const [stays, leaves] = [await add('a@example.org'), await add('b@example.org')];
-  for (const owner of [stays, leaves]) await queueTap(runtime.store, owner, { sessionId: 's1', starred: true, session: {} });
+  for (const owner of [stays, leaves])
+    await queueTap(runtime.store, owner, { sessionId: 's1', starred: true, session: {} });
   await signOut(runtime, leaves);
   expect(activeAccount(runtime.store).id).toBe(stays);
   expect([starsOf(runtime.store, stays).size, starsOf(runtime.store, leaves).size]).toEqual([1, 0]);

@@ -9,7 +9,10 @@ async function keepProfile(store: Store, profile: Profile): Promise<void> {
   const { userId: id, type, name: displayName } = profile;
   const account = accountById(store, id);
   if (!account || JSON.stringify(profile) === JSON.stringify(store.rows(ownProfile, id).get('me'))) return;
-  await store.write([put(ownProfile, id, 'me', profile), put(accounts, DEVICE, id, { ...account, type, displayName })]);
+  await store.write([
+    put(ownProfile, id, 'me', profile),
+    put(accounts, DEVICE, id, { ...account, type, displayName }),
+  ]);
 }
 
 export const syncOwnProfile: SyncTask = {

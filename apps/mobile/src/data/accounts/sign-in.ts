@@ -1,6 +1,10 @@
 import { getMe, noProfile, putMe } from '@conference/api/accounts';
 import { isRefusal } from '@conference/api/problem';
-import { MAX_ACCOUNTS_PER_DEVICE, type Profile, type ProfileInput } from '@conference/domain/accounts/profile';
+import {
+  MAX_ACCOUNTS_PER_DEVICE,
+  type Profile,
+  type ProfileInput,
+} from '@conference/domain/accounts/profile';
 import { adoptGuestStars } from '../favourites/favourites';
 import type { Runtime } from '../runtime';
 import type { Store } from '../store/store';
@@ -29,7 +33,11 @@ export async function fetchProfile({ server }: Runtime, session: AuthSession): P
   }
 }
 
-export async function createProfile({ server }: Runtime, session: AuthSession, body: ProfileInput): Promise<Profile> {
+export async function createProfile(
+  { server }: Runtime,
+  session: AuthSession,
+  body: ProfileInput,
+): Promise<Profile> {
   return server.withToken(await session.getToken()).call(putMe, { body });
 }
 

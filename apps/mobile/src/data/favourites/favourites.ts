@@ -52,5 +52,8 @@ export function queueTap(store: Store, owner: string, tap: Omit<Tap, 'at'>): Pro
 }
 
 export function adoptGuestStars(store: Store, accountId: string): Change[] {
-  return [...store.rows(taps, GUEST)].flatMap(([key, tap]) => [put(taps, accountId, key, tap), remove(taps, GUEST, key)]);
+  return [...store.rows(taps, GUEST)].flatMap(([key, tap]) => [
+    put(taps, accountId, key, tap),
+    remove(taps, GUEST, key),
+  ]);
 }

@@ -9,11 +9,18 @@ function isFinal(error: unknown): boolean {
   return error instanceof Refusal && error.status !== 401 && error.status !== 429;
 }
 
-async function deliver({ client, owner }: SyncContext, { sessionId, starred, at, session }: Tap): Promise<Change[]> {
+async function deliver(
+  { client, owner }: SyncContext,
+  { sessionId, starred, at, session }: Tap,
+): Promise<Change[]> {
   const query = { age: String(Math.max(0, Date.now() - at)) };
   try {
     const outcome = await client.call(starred ? star : unstar, { params: { sessionId }, query });
-    return [outcome.starred ? put(confirmedStars, owner, sessionId, session) : remove(confirmedStars, owner, sessionId)];
+    return [
+      outcome.starred
+        ? put(confirmedStars, owner, sessionId, session)
+        : remove(confirmedStars, owner, sessionId),
+    ];
   } catch (error) {
     if (isFinal(error)) return [];
     throw error;
@@ -30,6 +37,10 @@ export const syncFavourites: SyncTask = {
       await store.write([...(await deliver(context, tap)), remove(taps, owner, key)]);
     }
     const favourites = await client.call(listFavourites);
-    await store.replaceRows(confirmedStars, owner, new Map(favourites.map(({ sessionId, session }) => [sessionId, session])));
+    await store.replaceRows(
+      confirmedStars,
+      owner,
+      new Map(favourites.map(({ sessionId, session }) => [sessionId, session])),
+    );
   },
 };

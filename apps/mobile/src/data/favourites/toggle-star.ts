@@ -13,6 +13,8 @@ export function toggleStar({ store, sync }: Runtime, sessionId: string): boolean
   const entry = kept ? undefined : timetable?.entry(sessionId);
   const session = timetable && entry ? keepSession(entry, timetable.edition) : kept;
   if (!session) return false;
-  void queueTap(store, owner, { sessionId, starred: !kept, session }).then(() => sync.run(syncFavourites, owner));
+  void queueTap(store, owner, { sessionId, starred: !kept, session }).then(() =>
+    sync.run(syncFavourites, owner),
+  );
   return !kept;
 }

@@ -30,7 +30,11 @@ const schema = {
   version: 0,
   primaryKey: 'id',
   type: 'object',
-  properties: { id: { type: 'string', maxLength: 250 }, accountId: { type: 'string' }, json: { type: 'string' } },
+  properties: {
+    id: { type: 'string', maxLength: 250 },
+    accountId: { type: 'string' },
+    json: { type: 'string' },
+  },
   required: ['id', 'accountId', 'json'],
 } as const;
 
@@ -51,9 +55,13 @@ export async function openDisk({ storage, multiInstance, onChangeElsewhere }: Di
     throw error;
   }
 
-  database.eventBulks$.subscribe(({ collectionName, events, databaseToken }) => {
-    if (databaseToken === database.token || !collectionName || !(collectionName in shelves)) return;
-    for (const { documentData } of events) onChangeElsewhere(collectionName as Shelf, documentData);
+  database.eventBulks$.subscribe(({ collectionName, events }) => {
+    if (!collectionName || !(collectionName in shelves)) return;
+    for (const { documentData } of events) {
+      // A revision ends with the token of the copy that wrote it.
+      if (!documentData._rev.endsWith(database.token))
+        onChangeElsewhere(collectionName as Shelf, documentData);
+    }
   });
 
   // Reads go to the storage itself: the store has its own copy, and RxDB's query cache would keep a second.
@@ -65,7 +73,9 @@ export async function openDisk({ storage, multiInstance, onChangeElsewhere }: Di
     readRecords: () => readAll(shelves.records),
     readSnapshot: async (id) => (await shelves.snapshots.storageInstance.findDocumentsById([id], false))[0],
     snapshotIdsOf: async (accountId) =>
-      (await readAll(shelves.snapshots)).filter((document) => document.accountId === accountId).map(({ id }) => id),
+      (await readAll(shelves.snapshots))
+        .filter((document) => document.accountId === accountId)
+        .map(({ id }) => id),
     async write(shelf, documents) {
       const { error } = await shelves[shelf].bulkUpsert(
         documents.map((document) => ({ ...document, _deleted: document.json === '' })),

@@ -14,7 +14,10 @@ export function useRows<Value>(table: Table<Value>, owner: string): ReadonlyMap<
 }
 
 /** Undefined while it is read from disk, and null when nothing is stored. */
-export function useSnapshot<Value>(snapshot: Snapshot<Value>, owner: string = DEVICE): Value | null | undefined {
+export function useSnapshot<Value>(
+  snapshot: Snapshot<Value>,
+  owner: string = DEVICE,
+): Value | null | undefined {
   const { store } = useRuntime();
   useEffect(() => void store.load(snapshot, owner), [store, snapshot, owner]);
   return useStored(() => store.peek(snapshot, owner));

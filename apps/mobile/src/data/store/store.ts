@@ -76,7 +76,9 @@ export class Store {
   replaceRows<Value>(table: Table<Value>, owner: string, next: ReadonlyMap<string, Value>): Promise<void> {
     const stored = this.rows(table, owner);
     const gone = [...stored.keys()].filter((key) => !next.has(key));
-    const changed = [...next].filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(stored.get(key)));
+    const changed = [...next].filter(
+      ([key, value]) => JSON.stringify(value) !== JSON.stringify(stored.get(key)),
+    );
     return this.write([
       ...gone.map((key) => remove(table, owner, key)),
       ...changed.map(([key, value]) => put(table, owner, key, value)),
@@ -107,9 +109,15 @@ export class Store {
     const owned = this.everyRecord().filter((record) => record.owner === owner);
     void this.write(owned.map((record) => ({ ...record, value: undefined })));
     const onDisk = await this.disk.then((disk) => disk.snapshotIdsOf(owner)).catch(() => []);
-    const ids = new Set([...onDisk, ...[...this.snapshots.keys()].filter((id) => id.startsWith(`${owner}/`))]);
+    const ids = new Set([
+      ...onDisk,
+      ...[...this.snapshots.keys()].filter((id) => id.startsWith(`${owner}/`)),
+    ]);
     for (const id of ids) this.snapshots.set(id, null);
-    await this.queue.add('snapshots', [...ids].map((id) => toDocument(id, owner, undefined)));
+    await this.queue.add(
+      'snapshots',
+      [...ids].map((id) => toDocument(id, owner, undefined)),
+    );
     await this.compact();
   }
 

@@ -30,7 +30,12 @@ export interface Change {
   value: unknown;
 }
 
-export function put<Value>({ table }: Table<Value>, owner: string, key: string, value: NoInfer<Value>): Change {
+export function put<Value>(
+  { table }: Table<Value>,
+  owner: string,
+  key: string,
+  value: NoInfer<Value>,
+): Change {
   return { table, owner, key, value };
 }
 

@@ -2,7 +2,10 @@ import type { Disk, Document, Shelf } from './disk';
 
 /** Writes to disk in order. What a full or damaged disk refused is kept and goes out with the next write. */
 export class WriteQueue {
-  private readonly waiting: Record<Shelf, Map<string, Document>> = { snapshots: new Map(), records: new Map() };
+  private readonly waiting: Record<Shelf, Map<string, Document>> = {
+    snapshots: new Map(),
+    records: new Map(),
+  };
   private lastFlush: Promise<void> = Promise.resolve();
   private readonly disk: () => Promise<Disk>;
   private readonly onOutcome: (saved: boolean) => void;

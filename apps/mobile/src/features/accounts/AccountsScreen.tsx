@@ -37,7 +37,11 @@ function SignOutSheet({ account, onClose }: { account: Account; onClose(): void 
     <Sheet title={t('signOutOf', { name: account.displayName })} onClose={onClose}>
       <View style={styles.stack}>
         <Text>{t('signOutHint')}</Text>
-        {count > 0 && <Text strong tone="danger">{t('unsent', { count })}</Text>}
+        {count > 0 && (
+          <Text strong tone="danger">
+            {t('unsent', { count })}
+          </Text>
+        )}
         <Button main label={t('signOut')} onPress={confirm} />
         <Button label={t('keep')} onPress={onClose} />
       </View>
@@ -61,10 +65,18 @@ export function AccountsScreen(): ReactElement {
     <Page title={t('accounts')}>
       {accounts.map((account) => {
         const { id, type, displayName: name, email, needsSignIn } = account;
-        const facts = [t(type), id === active?.id && t('active'), needsSignIn && t('needsSignIn')].filter(Boolean).join(' · ');
+        const facts = [t(type), id === active?.id && t('active'), needsSignIn && t('needsSignIn')]
+          .filter(Boolean)
+          .join(' · ');
         return (
           <View key={id} style={styles.row}>
-            <Touch testID="account-row" label={`${name}, ${facts}`} style={[styles.row, styles.grow]} onPress={() => choose(account)} onLongPress={() => setLeaving(account)}>
+            <Touch
+              testID="account-row"
+              label={`${name}, ${facts}`}
+              style={[styles.row, styles.grow]}
+              onPress={() => choose(account)}
+              onLongPress={() => setLeaving(account)}
+            >
               <Avatar name={name} company={type === 'company'} />
               <View style={styles.grow}>
                 <Text strong>{name}</Text>
@@ -76,8 +88,17 @@ export function AccountsScreen(): ReactElement {
           </View>
         );
       })}
-      <Button icon={Plus} label={t('add')} disabled={full} onPress={() => navigation.navigate(active?.needsSignIn ? 'SignInAgain' : 'SignIn')} />
-      {full && <Text level="caption" tone="muted">{t('full')}</Text>}
+      <Button
+        icon={Plus}
+        label={t('add')}
+        disabled={full}
+        onPress={() => navigation.navigate(active?.needsSignIn ? 'SignInAgain' : 'SignIn')}
+      />
+      {full && (
+        <Text level="caption" tone="muted">
+          {t('full')}
+        </Text>
+      )}
       {leaving && <SignOutSheet account={leaving} onClose={() => setLeaving(undefined)} />}
     </Page>
   );

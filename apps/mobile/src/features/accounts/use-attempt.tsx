@@ -24,7 +24,11 @@ export function useAttempt(): Attempt {
   const [{ busy, message }, setState] = useState({ busy: false, message: '' });
   return {
     busy,
-    failure: message ? <Text tone="danger" role="alert">{message}</Text> : null,
+    failure: message ? (
+      <Text tone="danger" role="alert">
+        {message}
+      </Text>
+    ) : null,
     async attempt(work) {
       if (busy) return;
       setState({ busy: true, message: '' });

@@ -24,9 +24,17 @@ export function ItineraryScreen(): ReactElement {
   return (
     <>
       <Masthead tab title={t('title')} subtitle={timetable?.edition.name} />
-      {!itinerary ? <NoProgramme /> : itinerary.items.length > 0 ? <SessionList {...itinerary} /> : (
+      {!itinerary ? (
+        <NoProgramme />
+      ) : itinerary.items.length > 0 ? (
+        <SessionList {...itinerary} />
+      ) : (
         <EmptyState icon={Star} title={t('empty')} hint={t('hint')}>
-          <Button main label={t('browse')} onPress={() => navigation.navigate('Tabs', { screen: 'Programme' })} />
+          <Button
+            main
+            label={t('browse')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Programme' })}
+          />
         </EmptyState>
       )}
     </>

@@ -7,17 +7,47 @@ import { Touch } from '../../ui/Touch';
 
 const useStyles = themedStyles((theme) => ({
   days: { flexGrow: 1, gap: 8 },
-  chip: { flexGrow: 1, maxWidth: 200, alignItems: 'center', paddingHorizontal: 12, borderRadius: RADIUS, backgroundColor: theme.mastheadBand },
+  chip: {
+    flexGrow: 1,
+    maxWidth: 200,
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+    backgroundColor: theme.mastheadBand,
+  },
   chosen: { backgroundColor: theme.onMasthead },
 }));
 
-export function DayChips({ days, chosen, onChoose }: { days: readonly string[]; chosen: string | undefined; onChoose(day: string): void }): ReactElement {
+export function DayChips({
+  days,
+  chosen,
+  onChoose,
+}: {
+  days: readonly string[];
+  chosen: string | undefined;
+  onChoose(day: string): void;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.days}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.days}
+    >
       {days.map((day) => (
-        <Touch key={day} testID="day-chip" role="tab" aria-selected={day === chosen} label={dayLabel(day)} style={[styles.chip, day === chosen && styles.chosen]} onPress={() => onChoose(day)}>
-          <Text strong tone={day === chosen ? 'masthead' : 'onMasthead'}>{dayLabel(day)}</Text>
+        <Touch
+          key={day}
+          testID="day-chip"
+          role="tab"
+          aria-selected={day === chosen}
+          label={dayLabel(day)}
+          style={[styles.chip, day === chosen && styles.chosen]}
+          onPress={() => onChoose(day)}
+        >
+          <Text strong tone={day === chosen ? 'masthead' : 'onMasthead'}>
+            {dayLabel(day)}
+          </Text>
         </Touch>
       ))}
     </ScrollView>

@@ -9,7 +9,15 @@ import { Touch } from '../../ui/Touch';
 import { t } from './messages';
 
 const useStyles = themedStyles((theme) => ({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '30%', paddingHorizontal: 10, borderRadius: RADIUS, backgroundColor: theme.band },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    maxWidth: '30%',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS,
+    backgroundColor: theme.band,
+  },
   chosen: { backgroundColor: theme.accent },
   text: { flexShrink: 1 },
 }));
@@ -37,15 +45,27 @@ export function Filter({ name, chosen, options, onChoose }: Props): ReactElement
   }
   return (
     <>
-      <Touch label={`${name}: ${chosen?.name ?? t('all')}`} style={[styles.chip, chosen && styles.chosen]} onPress={() => setOpen(true)}>
-        <Text level="caption" strong tone={tone} numberOfLines={1} style={styles.text}>{chosen?.name ?? name}</Text>
+      <Touch
+        label={`${name}: ${chosen?.name ?? t('all')}`}
+        style={[styles.chip, chosen && styles.chosen]}
+        onPress={() => setOpen(true)}
+      >
+        <Text level="caption" strong tone={tone} numberOfLines={1} style={styles.text}>
+          {chosen?.name ?? name}
+        </Text>
         <ChevronDown size={16} color={theme[tone]} />
       </Touch>
       {open && (
         <Sheet title={name} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={name}>
             {[{ id: undefined, name: t('all') }, ...options()].map(({ id, name: label }) => (
-              <Choice key={id ?? ''} testID="filter-option" label={label} chosen={id === chosen?.id} onPress={() => choose(id)} />
+              <Choice
+                key={id ?? ''}
+                testID="filter-option"
+                label={label}
+                chosen={id === chosen?.id}
+                onPress={() => choose(id)}
+              />
             ))}
           </View>
         </Sheet>

@@ -7,14 +7,29 @@ import { Touch } from '../../ui/Touch';
 import { t } from './messages';
 
 const useStyles = themedStyles((theme) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: GUTTER, borderBottomWidth: 1, borderColor: theme.line },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER,
+    borderBottomWidth: 1,
+    borderColor: theme.line,
+  },
   tabs: { flexDirection: 'row', gap: GUTTER },
   tab: { borderBottomWidth: 3, borderColor: theme.surface, paddingTop: 3 },
   chosen: { borderColor: theme.accent },
   now: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));
 
-export function ListTabs({ demos, onChoose, onNow }: { demos: boolean; onChoose(demos: boolean): void; onNow?: () => void }): ReactElement {
+export function ListTabs({
+  demos,
+  onChoose,
+  onNow,
+}: {
+  demos: boolean;
+  onChoose(demos: boolean): void;
+  onNow?: () => void;
+}): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   return (
@@ -23,8 +38,17 @@ export function ListTabs({ demos, onChoose, onNow }: { demos: boolean; onChoose(
         {[t('sessions'), t('demos')].map((label, index) => {
           const chosen = demos === (index === 1);
           return (
-            <Touch key={index} role="tab" aria-selected={chosen} label={label} style={[styles.tab, chosen && styles.chosen]} onPress={() => onChoose(index === 1)}>
-              <Text strong tone={chosen ? 'ink' : 'muted'}>{label}</Text>
+            <Touch
+              key={index}
+              role="tab"
+              aria-selected={chosen}
+              label={label}
+              style={[styles.tab, chosen && styles.chosen]}
+              onPress={() => onChoose(index === 1)}
+            >
+              <Text strong tone={chosen ? 'ink' : 'muted'}>
+                {label}
+              </Text>
             </Touch>
           );
         })}
@@ -32,7 +56,9 @@ export function ListTabs({ demos, onChoose, onNow }: { demos: boolean; onChoose(
       {onNow && (
         <Touch label={t('jumpToNow')} style={styles.now} onPress={onNow}>
           <Clock size={18} color={theme.accent} />
-          <Text strong tone="accent">{t('now')}</Text>
+          <Text strong tone="accent">
+            {t('now')}
+          </Text>
         </Touch>
       )}
     </View>

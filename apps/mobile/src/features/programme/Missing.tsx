@@ -11,7 +11,13 @@ export function Missing({ title, children }: { title: string; children?: ReactNo
   return (
     <>
       <Masthead title={title} />
-      {useTimetable() ? <EmptyState icon={CalendarDays} title={t('gone')}>{children}</EmptyState> : <NoProgramme />}
+      {useTimetable() ? (
+        <EmptyState icon={CalendarDays} title={t('gone')}>
+          {children}
+        </EmptyState>
+      ) : (
+        <NoProgramme />
+      )}
     </>
   );
 }

@@ -22,7 +22,9 @@ import { ListTabs } from './ListTabs';
 import { t } from './messages';
 import { SearchBox } from './SearchBox';
 
-const styles = StyleSheet.create({ filters: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+});
 
 interface Choices {
   day?: string;
@@ -38,7 +40,12 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
   const { edition, days } = timetable;
   const now = useNow();
   const today = wallClock(now, edition.timezone).date;
-  const [choices, setChoices] = useState<Choices>({ day: timetable.openingDay(now), demos: false, query: '', clearings: 0 });
+  const [choices, setChoices] = useState<Choices>({
+    day: timetable.openingDay(now),
+    demos: false,
+    query: '',
+    clearings: 0,
+  });
   const { demos, track, roomId, query, clearings } = choices;
   const choose = (change: Partial<Choices>): void => setChoices((before) => ({ ...before, ...change }));
   const day = days.find((date) => date === choices.day) ?? timetable.openingDay(now) ?? '';
@@ -47,7 +54,9 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
 
   const items = useMemo(() => {
     const entries = timetable.select({ demos, day, track, roomId, terms: searchTerms(query) });
-    return underHeadings(entries, ({ from }) => (searching ? `${dayLabel(from.date)} · ${from.time}` : from.time));
+    return underHeadings(entries, ({ from }) =>
+      searching ? `${dayLabel(from.date)} · ${from.time}` : from.time,
+    );
   }, [timetable, demos, day, track, roomId, query, searching]);
 
   // The list moves when the user chooses something, and never for a star, a release or the clock.
@@ -67,24 +76,57 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
   return (
     <>
       <Masthead tab title={edition.name} subtitle={[dates, edition.venueName].filter(Boolean).join(' · ')}>
-        <DayChips days={days} chosen={searching ? undefined : day} onChoose={(chosen) => choose({ day: chosen, ...(searching && noSearch) })} />
+        <DayChips
+          days={days}
+          chosen={searching ? undefined : day}
+          onChoose={(chosen) => choose({ day: chosen, ...(searching && noSearch) })}
+        />
       </Masthead>
-      <ListTabs demos={demos} onChoose={(chosen) => choose({ demos: chosen })} onNow={days.includes(today) ? () => choose({ day: today, ...noSearch }) : undefined} />
+      <ListTabs
+        demos={demos}
+        onChoose={(chosen) => choose({ demos: chosen })}
+        onNow={days.includes(today) ? () => choose({ day: today, ...noSearch }) : undefined}
+      />
       <View style={styles.filters}>
-        <SearchBox key={clearings} onFocus={() => timetable.prepareSearch()} onSearch={(typed) => choose({ query: typed })} />
+        <SearchBox
+          key={clearings}
+          onFocus={() => timetable.prepareSearch()}
+          onSearch={(typed) => choose({ query: typed })}
+        />
         {timetable.tracks.length > 0 && (
-          <Filter name={t('track')} chosen={track ? { id: track, name: track } : undefined} options={() => timetable.tracks.map((name) => ({ id: name, name }))} onChoose={(id) => choose({ track: id })} />
+          <Filter
+            name={t('track')}
+            chosen={track ? { id: track, name: track } : undefined}
+            options={() => timetable.tracks.map((name) => ({ id: name, name }))}
+            onChoose={(id) => choose({ track: id })}
+          />
         )}
-        <Filter name={t('room')} chosen={timetable.rooms.get(roomId ?? '')} options={() => timetable.sessionRooms()} onChoose={(id) => choose({ roomId: id })} />
+        <Filter
+          name={t('room')}
+          chosen={timetable.rooms.get(roomId ?? '')}
+          options={() => timetable.sessionRooms()}
+          onChoose={(id) => choose({ roomId: id })}
+        />
       </View>
       {items.length > 0 ? (
-        <SessionList ref={list} items={items} firstIndex={choices === firstChoices ? firstIndex : undefined} />
+        <SessionList
+          ref={list}
+          items={items}
+          firstIndex={choices === firstChoices ? firstIndex : undefined}
+        />
       ) : searching || track || roomId ? (
         <EmptyState icon={Search} title={t('noMatches')} hint={t('noMatchesHint')}>
-          <Button label={t('clear')} onPress={() => choose({ track: undefined, roomId: undefined, ...noSearch })} />
+          <Button
+            label={t('clear')}
+            onPress={() => choose({ track: undefined, roomId: undefined, ...noSearch })}
+          />
         </EmptyState>
       ) : (
-        <EmptyState icon={CalendarDays} title={days.length > 0 ? t('noneToday') : t('noSessions')} hint={t('noSessionsHint')} />
+        <EmptyState
+          icon={CalendarDays}
+          title={days.length > 0 ? t('noneToday') : t('noSessions')}
+          hint={t('noSessionsHint')}
+        />
       )}
     </>
   );

@@ -6,12 +6,33 @@ import { fonts, RADIUS, themedStyles, TOUCH_SIZE, useTheme } from '../../ui/them
 import { t } from './messages';
 
 const useStyles = themedStyles((theme) => ({
-  box: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 10, borderRadius: RADIUS, backgroundColor: theme.band },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, color: theme.ink, fontSize: 16, fontFamily: fonts.regular },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
+    borderRadius: RADIUS,
+    backgroundColor: theme.band,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    color: theme.ink,
+    fontSize: 16,
+    fontFamily: fonts.regular,
+  },
 }));
 
 /** Reports the text once typing has stopped. Give it a new `key` to empty it. */
-export function SearchBox({ onFocus, onSearch }: { onFocus(): void; onSearch(query: string): void }): ReactElement {
+export function SearchBox({
+  onFocus,
+  onSearch,
+}: {
+  onFocus(): void;
+  onSearch(query: string): void;
+}): ReactElement {
   const styles = useStyles();
   const { muted } = useTheme();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -23,7 +44,18 @@ export function SearchBox({ onFocus, onSearch }: { onFocus(): void; onSearch(que
   return (
     <View style={styles.box}>
       <Search size={18} color={muted} />
-      <TextInput role="searchbox" aria-label={t('searchLabel')} placeholder={t('search')} placeholderTextColor={muted} autoCorrect={false} enterKeyHint="search" clearButtonMode="while-editing" style={styles.input} onFocus={onFocus} onChangeText={waitThenSearch} />
+      <TextInput
+        role="searchbox"
+        aria-label={t('searchLabel')}
+        placeholder={t('search')}
+        placeholderTextColor={muted}
+        autoCorrect={false}
+        enterKeyHint="search"
+        clearButtonMode="while-editing"
+        style={styles.input}
+        onFocus={onFocus}
+        onChangeText={waitThenSearch}
+      />
     </View>
   );
 }

@@ -34,38 +34,70 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): Re
   const text = useSessionText(id);
   const starred = useIsStarred(id);
   const entry = timetable?.entry(id);
-  const toggle = <Button main={!starred} icon={starred ? StarOff : Star} label={starred ? t('remove') : t('add')} onPress={() => toggleStar(runtime, id)} />;
+  const toggle = (
+    <Button
+      main={!starred}
+      icon={starred ? StarOff : Star}
+      label={starred ? t('remove') : t('add')}
+      onPress={() => toggleStar(runtime, id)}
+    />
+  );
   if (!timetable || !entry) return <Missing title={t('session')}>{starred && toggle}</Missing>;
 
   const { session, room } = entry;
   const speakers = timetable.speakersOf(session);
   return (
     <Page title={t(session.type)} subtitle={session.track}>
-      <Text testID="session-title" level="title" role="heading" aria-level={2}>{session.title}</Text>
-      {session.cancelled && <Text strong tone="danger">{t('cancelled')}</Text>}
+      <Text testID="session-title" level="title" role="heading" aria-level={2}>
+        {session.title}
+      </Text>
+      {session.cancelled && (
+        <Text strong tone="danger">
+          {t('cancelled')}
+        </Text>
+      )}
       <View style={styles.when}>
         <View style={styles.route}>
           <View style={styles.stop} />
-          {room && <><View style={styles.rail} /><View style={styles.stop} /></>}
+          {room && (
+            <>
+              <View style={styles.rail} />
+              <View style={styles.stop} />
+            </>
+          )}
         </View>
         <View style={styles.facts}>
           <Text strong>{`${dayLabel(entry.from.date)} · ${timeRange(entry)}`}</Text>
-          {room && <Text strong>{room.floor === null ? room.name : t('floor', { room: room.name, floor: room.floor })}</Text>}
+          {room && (
+            <Text strong>
+              {room.floor === null ? room.name : t('floor', { room: room.name, floor: room.floor })}
+            </Text>
+          )}
         </View>
       </View>
       {toggle}
       {text?.description ? <Text selectable>{text.description}</Text> : null}
       {speakers.length > 0 && (
         <View style={styles.section}>
-          <Text level="caption" strong tone="muted" role="heading" aria-level={3}>{t('speakers')}</Text>
+          <Text level="caption" strong tone="muted" role="heading" aria-level={3}>
+            {t('speakers')}
+          </Text>
           {speakers.map((speaker) => (
-            <Touch key={speaker.id} label={speaker.name} onPress={() => navigation.push('Speaker', { id: speaker.id })}><SpeakerRow speaker={speaker} /></Touch>
+            <Touch
+              key={speaker.id}
+              label={speaker.name}
+              onPress={() => navigation.push('Speaker', { id: speaker.id })}
+            >
+              <SpeakerRow speaker={speaker} />
+            </Touch>
           ))}
         </View>
       )}
       {text && text.tags.length > 0 && (
         <View style={styles.section}>
-          <Text level="caption" strong tone="muted" role="heading" aria-level={3}>{t('tags')}</Text>
+          <Text level="caption" strong tone="muted" role="heading" aria-level={3}>
+            {t('tags')}
+          </Text>
           <Text>{text.tags.join(' · ')}</Text>
         </View>
       )}

@@ -6,7 +6,10 @@ import { usePictureUrl } from '../../data/server/hooks';
 import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 12 }, names: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  names: { flex: 1 },
+});
 
 export function SpeakerRow({ speaker }: { speaker: SpeakerOutline }): ReactElement {
   const text = useSpeakerText(speaker.id);
@@ -15,7 +18,11 @@ export function SpeakerRow({ speaker }: { speaker: SpeakerOutline }): ReactEleme
       <Avatar name={speaker.name} pictureUrl={usePictureUrl(text?.photoUrl)} />
       <View style={styles.names}>
         <Text strong>{speaker.name}</Text>
-        {text?.organisation ? <Text level="caption" tone="muted">{text.organisation}</Text> : null}
+        {text?.organisation ? (
+          <Text level="caption" tone="muted">
+            {text.organisation}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -12,7 +12,10 @@ import { t } from './messages';
 import { Missing } from './Missing';
 import { SpeakerRow } from './SpeakerRow';
 
-const styles = StyleSheet.create({ sessions: { marginHorizontal: -GUTTER }, day: { paddingHorizontal: GUTTER, paddingTop: 12 } });
+const styles = StyleSheet.create({
+  sessions: { marginHorizontal: -GUTTER },
+  day: { paddingHorizontal: GUTTER, paddingTop: 12 },
+});
 
 export function SpeakerScreen({ route }: ScreenProps<'Speaker'>): ReactElement {
   const { id } = route.params;
@@ -28,7 +31,13 @@ export function SpeakerScreen({ route }: ScreenProps<'Speaker'>): ReactElement {
       <View style={styles.sessions}>
         {underHeadings(entries, ({ from }) => dayLabel(from.date)).map((item, index) => (
           <Fragment key={index}>
-            {typeof item === 'string' ? <Text level="caption" strong tone="muted" style={styles.day}>{item}</Text> : <SessionRow entry={item} />}
+            {typeof item === 'string' ? (
+              <Text level="caption" strong tone="muted" style={styles.day}>
+                {item}
+              </Text>
+            ) : (
+              <SessionRow entry={item} />
+            )}
           </Fragment>
         ))}
       </View>

@@ -15,7 +15,9 @@ export const secrets: Secrets = {
   async read(id) {
     const sealed = await get<Sealed>(id, vault);
     if (!sealed) return undefined;
-    return new TextDecoder().decode(await crypto.subtle.decrypt({ name, iv: sealed.iv }, sealed.key, sealed.data));
+    return new TextDecoder().decode(
+      await crypto.subtle.decrypt({ name, iv: sealed.iv }, sealed.key, sealed.data),
+    );
   },
   async write(id, secret) {
     const key = await crypto.subtle.generateKey({ name, length: 256 }, false, ['encrypt', 'decrypt']);

@@ -16,7 +16,10 @@ type Instance<Doc> = RxStorageInstance<Doc, unknown, unknown, unknown>;
 type Reader = Pick<DB, 'execute'>;
 
 /** Documents are JSON in one column. Queries filter in memory, since the app reads by id or reads everything. */
-export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanceCreationParams<Doc, unknown>): Promise<Instance<Doc>> {
+export async function createSqliteInstance<Doc>(
+  db: DB,
+  params: RxStorageInstanceCreationParams<Doc, unknown>,
+): Promise<Instance<Doc>> {
   const { databaseName, collectionName, schema } = params;
   const table = `"${databaseName}-${collectionName}-${schema.version}"`;
   const primaryPath = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
@@ -25,9 +28,15 @@ export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanc
   // Every write is a transaction of its own, because op-sqlite queues those and would mix a bare one into another.
   const change = (statement: string, values?: Scalar[]): Promise<void> =>
     db.transaction(async (tx) => void (await tx.execute(statement, values)));
-  await change(`create table if not exists ${table} (id text primary key, deleted integer, written real, data text)`);
+  await change(
+    `create table if not exists ${table} (id text primary key, deleted integer, written real, data text)`,
+  );
 
-  async function select(reader: Reader, condition: string, values?: Scalar[]): Promise<RxDocumentData<Doc>[]> {
+  async function select(
+    reader: Reader,
+    condition: string,
+    values?: Scalar[],
+  ): Promise<RxDocumentData<Doc>[]> {
     const { rows } = await reader.execute(`select data from ${table} where ${condition}`, values);
     return rows.map((row) => JSON.parse(row.data as string) as RxDocumentData<Doc>);
   }
@@ -39,11 +48,19 @@ export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanc
     async bulkWrite(rows, context) {
       let outcome!: ReturnType<typeof categorizeBulkWriteRows<Doc>>;
       await db.transaction(async (tx) => {
-        const stored = await selectByIds(tx, rows.map(({ document }) => idOf(document)));
+        const stored = await selectByIds(
+          tx,
+          rows.map(({ document }) => idOf(document)),
+        );
         const byId = new Map(stored.map((document) => [idOf(document), document]));
         outcome = categorizeBulkWriteRows<Doc>(instance, primaryPath as never, byId as never, rows, context);
         for (const { document } of [...outcome.bulkInsertDocs, ...outcome.bulkUpdateDocs]) {
-          const values = [idOf(document), Number(document._deleted), document._meta.lwt, JSON.stringify(document)];
+          const values = [
+            idOf(document),
+            Number(document._deleted),
+            document._meta.lwt,
+            JSON.stringify(document),
+          ];
           await tx.execute(`insert or replace into ${table} values (?, ?, ?, ?)`, values);
         }
       });
@@ -53,7 +70,8 @@ export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanc
       }
       return { error: outcome.errors };
     },
-    findDocumentsById: async (ids, withDeleted) => (await selectByIds(db, ids)).filter((document) => withDeleted || !document._deleted),
+    findDocumentsById: async (ids, withDeleted) =>
+      (await selectByIds(db, ids)).filter((document) => withDeleted || !document._deleted),
     async query({ query }) {
       const { skip = 0, limit = Infinity } = query;
       const matching = (await select(db, 'true')).filter(getQueryMatcher(schema, query));
@@ -64,7 +82,9 @@ export async function createSqliteInstance<Doc>(db: DB, params: RxStorageInstanc
     changeStream: () => changes.asObservable(),
     async cleanup(minimumDeletedMs) {
       // RxDB's write times run up to a millisecond ahead of the clock.
-      await change(`delete from ${table} where deleted = 1 and written < ?`, [Date.now() + 1 - minimumDeletedMs]);
+      await change(`delete from ${table} where deleted = 1 and written < ?`, [
+        Date.now() + 1 - minimumDeletedMs,
+      ]);
       return true;
     },
     close: async () => changes.complete(),

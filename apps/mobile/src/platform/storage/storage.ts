@@ -9,5 +9,6 @@ let connection: DB | undefined;
 export const storage: RxStorage<unknown, unknown> = {
   name: 'op-sqlite',
   rxdbVersion: RXDB_VERSION,
-  createStorageInstance: (params) => createSqliteInstance((connection ??= open({ name: 'conference.sqlite' })), params),
+  createStorageInstance: (params) =>
+    createSqliteInstance((connection ??= open({ name: 'conference.sqlite' })), params),
 };

@@ -21,7 +21,12 @@ export function underHeadings(entries: readonly Entry[], headingOf: (entry: Entr
 }
 
 const useStyles = themedStyles((theme) => ({
-  heading: { backgroundColor: theme.band, paddingHorizontal: GUTTER, paddingVertical: 6, fontVariant: ['tabular-nums'] },
+  heading: {
+    backgroundColor: theme.band,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    fontVariant: ['tabular-nums'],
+  },
 }));
 
 const typeOf = (item: ListItem): string => typeof item;
@@ -38,10 +43,19 @@ export function SessionList({ items, flags, firstIndex, ref }: Props): ReactElem
   const styles = useStyles();
   const { sync } = useRuntime();
   const [refreshing, setRefreshing] = useState(false);
-  const headings = useMemo(() => items.flatMap((item, index) => (typeof item === 'string' ? index : [])), [items]);
+  const headings = useMemo(
+    () => items.flatMap((item, index) => (typeof item === 'string' ? index : [])),
+    [items],
+  );
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
-      typeof item === 'string' ? <Text level="caption" strong role="heading" aria-level={2} style={styles.heading}>{item}</Text> : <SessionRow entry={item} flag={flags?.get(item)} />,
+      typeof item === 'string' ? (
+        <Text level="caption" strong role="heading" aria-level={2} style={styles.heading}>
+          {item}
+        </Text>
+      ) : (
+        <SessionRow entry={item} flag={flags?.get(item)} />
+      ),
     [styles, flags],
   );
   function refresh(): void {

@@ -15,7 +15,13 @@ import { GUTTER, themedStyles, trackColours, useTheme } from '../theme';
 import { Touch } from '../Touch';
 
 const useStyles = themedStyles((theme) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: theme.line, borderLeftWidth: 4, borderLeftColor: theme.surface },
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: theme.line,
+    borderLeftWidth: 4,
+    borderLeftColor: theme.surface,
+  },
   running: { borderLeftColor: theme.accent },
   main: { flex: 1, paddingLeft: GUTTER - 4, paddingVertical: 9, gap: 3 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
@@ -37,7 +43,14 @@ function StarButton({ id, title }: { id: string; title: string }): ReactElement 
   const theme = useTheme();
   const starred = useIsStarred(id);
   return (
-    <Touch testID="favourite-star" role="checkbox" aria-checked={starred} label={t('favourite', { title })} style={useStyles().star} onPress={() => toggleStar(runtime, id)}>
+    <Touch
+      testID="favourite-star"
+      role="checkbox"
+      aria-checked={starred}
+      label={t('favourite', { title })}
+      style={useStyles().star}
+      onPress={() => toggleStar(runtime, id)}
+    >
       <Star size={22} color={starred ? theme.accent : theme.outline} fill={starred ? theme.accent : 'none'} />
     </Touch>
   );
@@ -58,18 +71,38 @@ export const SessionRow = memo(function SessionRow({ entry, flag }: SessionRowPr
   const running = phase === 'running' && !off;
   const warning = cancelled ? t('cancelled') : flag && t(flag);
   const place = entry.room ? `${timeRange(entry)} · ${entry.room.name}` : timeRange(entry);
-  const label = [title, place, track, warning, running && t('now'), phase === 'past' && t('ended')].filter(Boolean).join(', ');
+  const label = [title, place, track, warning, running && t('now'), phase === 'past' && t('ended')]
+    .filter(Boolean)
+    .join(', ');
   return (
     <View testID="session-row" style={[styles.row, running && styles.running]}>
       <Touch label={label} style={styles.main} onPress={() => navigation.navigate('Session', { id })}>
-        <Text strong={phase !== 'past'} tone={phase === 'past' || off ? 'muted' : 'ink'} style={off && styles.struck}>{title}</Text>
+        <Text
+          strong={phase !== 'past'}
+          tone={phase === 'past' || off ? 'muted' : 'ink'}
+          style={off && styles.struck}
+        >
+          {title}
+        </Text>
         <View style={styles.facts}>
-          {running && <Text level="caption" strong tone="accent">{t('now')}</Text>}
-          <Text level="caption" tone="muted" style={styles.place}>{place}</Text>
+          {running && (
+            <Text level="caption" strong tone="accent">
+              {t('now')}
+            </Text>
+          )}
+          <Text level="caption" tone="muted" style={styles.place}>
+            {place}
+          </Text>
           {track ? <View style={[styles.mark, { backgroundColor: trackColour(track) }]} /> : null}
-          <Text level="caption" tone="muted" numberOfLines={1} style={styles.track}>{track}</Text>
+          <Text level="caption" tone="muted" numberOfLines={1} style={styles.track}>
+            {track}
+          </Text>
         </View>
-        {warning ? <Text level="caption" strong tone="danger">{warning}</Text> : null}
+        {warning ? (
+          <Text level="caption" strong tone="danger">
+            {warning}
+          </Text>
+        ) : null}
       </Touch>
       <StarButton id={id} title={title} />
     </View>
