@@ -23,6 +23,9 @@ export const tab = (page, name) => page.getByTestId(`tab-${name}`);
 /** Rows of the screen in front. Those of other tabs stay in the page. */
 export const rows = (page) => page.getByTestId('session-row').filter({ has: page.getByRole('checkbox') });
 
+/** The list recycles its first row while it finds the current time, so a click waits for a full screen. */
+export const listDrawn = (page) => rows(page).nth(5).waitFor();
+
 export async function enterCode(page, world, email) {
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await button(page, 'Send me a code').click();
@@ -34,6 +37,7 @@ export async function signIn(page, world, email = 'person0@demo.example') {
   await page.goto('/sign-in');
   await enterCode(page, world, email);
   await expect(page).toHaveURL(/\/programme$/);
+  await listDrawn(page);
 }
 
 export async function star(page, id) {

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { button, goOffline, rows, signIn, star, tab, test } from './fixtures';
+import { button, goOffline, listDrawn, rows, signIn, star, tab, test } from './fixtures';
 
 test('check 1: an empty itinerary leads to Programme', async ({ page, world }) => {
   await signIn(page, world);
@@ -29,7 +29,7 @@ test('check 2: a starred session is listed under its day at 10:00, with conflict
 
 test('check 3: demos are in their own list only', async ({ page }) => {
   await page.goto('/programme');
-  await expect(rows(page).first()).toBeAttached();
+  await listDrawn(page);
   await expect(rows(page).filter({ hasText: 'Demo Stage' })).toHaveCount(0);
   await page.getByRole('tab', { name: 'Demo sessions' }).click();
   await expect(rows(page).first()).toContainText('Demo Stage');
@@ -66,6 +66,7 @@ test('search covers all days and ignores accents, and filters narrow the list', 
 
 test('a star leaves the list where it is', async ({ page }) => {
   await page.goto('/programme');
+  await listDrawn(page);
   await page.getByRole('tab', { name: 'Thu 10 Jun' }).click();
   const row = rows(page).filter({ hasText: '09:00–09:50 · Hall Atlántico' });
   await row.getByRole('button').hover();
@@ -133,6 +134,7 @@ test.describe('in Spanish, with no edition', () => {
 test('a wide screen keeps the list beside the detail', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto('/programme');
+  await listDrawn(page);
   await rows(page).filter({ hasText: '10:00–10:50 · Auditorium' }).getByRole('button').click();
   await expect(page).toHaveURL(/\/sessions\/session-8$/);
   await button(page, 'Add to my itinerary').click();
