@@ -1,4 +1,2 @@
-// No screen uses these yet. Unlinked, they need no native set-up and send no telemetry.
-const unlinked = { platforms: { ios: null, android: null } };
-
-module.exports = { dependencies: { '@rnmapbox/maps': unlinked, 'react-native-notify-kit': unlinked } };
+// No screen shows the map yet. Unlinked, Mapbox needs no native set-up and sends no telemetry.
+module.exports = { dependencies: { '@rnmapbox/maps': { platforms: { ios: null, android: null } } } };

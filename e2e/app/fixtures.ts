@@ -23,7 +23,6 @@ export const tab = (page, name) => page.getByTestId(`tab-${name}`);
 /** Rows of the screen in front. Those of other tabs stay in the page. */
 export const rows = (page) => page.getByTestId('session-row').filter({ has: page.getByRole('checkbox') });
 
-/** The list recycles its first row while it finds the current time, so a click waits for a full screen. */
 export const listDrawn = (page) => rows(page).nth(5).waitFor();
 
 export async function enterCode(page, world, email) {

@@ -61,7 +61,11 @@ test('search covers all days and ignores accents, and filters narrow the list', 
   await button(page, 'Clear search and filters').click();
   await button(page, 'Room: All').click();
   await page.getByRole('radio', { name: 'Auditorium' }).click();
+  await expect(rows(page)).toHaveText(Array(6).fill(/Auditorium/));
+  await button(page, 'Show 1 earlier session').click();
   await expect(rows(page)).toHaveText(Array(7).fill(/Auditorium/));
+  await button(page, 'Jump to now').click();
+  await expect(rows(page)).toHaveCount(6);
 });
 
 test('a star leaves the list where it is', async ({ page }) => {

@@ -23,20 +23,20 @@ export function startMailOutbox(
   clock: () => number,
 ): MailOutbox {
   async function deliver({ id, sealed, due_at, expires_at, failures }: Tables['mail_outbox']): Promise<void> {
-    const postpone = (ms: number): Promise<{ numUpdatedRows: bigint }> =>
-      db
-        .updateTable('mail_outbox')
-        .set({ due_at: clock() + ms, failures: failures + 1 })
-        .where('id', '=', id)
-        .where('due_at', ms === LEASE_MS ? '=' : '>=', due_at)
-        .executeTakeFirstOrThrow();
-    if (!(await postpone(LEASE_MS)).numUpdatedRows) return;
+    const thisMail = db.updateTable('mail_outbox').where('id', '=', id);
+    // Of several processes that saw it due, one moves its time and so wins it.
+    const claim = thisMail.where('due_at', '=', due_at).set({ due_at: clock() + LEASE_MS });
+    if (!(await claim.executeTakeFirstOrThrow()).numUpdatedRows) return;
     try {
       if (clock() < expires_at) await send(JSON.parse(keyring.unseal(sealed)) as Mail);
     } catch (error) {
       const { responseCode = 0, code } = error as { responseCode?: number; code?: string };
       console.error(`A mail was not sent (${responseCode || code}).`);
-      if (responseCode < 500) return void (await postpone(Math.min(POLL_MS * 2 ** failures, MINUTE_MS)));
+      if (responseCode < 500) {
+        const retryAt = clock() + Math.min(POLL_MS * 2 ** failures, MINUTE_MS);
+        await thisMail.set({ due_at: retryAt, failures: failures + 1 }).execute();
+        return;
+      }
     }
     await db.deleteFrom('mail_outbox').where('id', '=', id).execute();
   }

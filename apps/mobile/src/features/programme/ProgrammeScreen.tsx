@@ -4,7 +4,7 @@ import { wallClock } from '@conference/domain/time/zone';
 import type { FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/now';
 import { useTimetable } from '../../data/programme/hooks';
@@ -16,8 +16,8 @@ import { NoProgramme } from '../../ui/programme/NoProgramme';
 import { type ListItem, SessionList, underHeadings } from '../../ui/programme/SessionList';
 import { GUTTER } from '../../ui/theme';
 import { DayChips } from './DayChips';
+import { EarlierButton } from './EarlierButton';
 import { Filter } from './Filter';
-import { indexOfNow } from './index-of-now';
 import { ListTabs } from './ListTabs';
 import { t } from './messages';
 import { SearchBox } from './SearchBox';
@@ -32,6 +32,9 @@ interface Choices {
   track?: string;
   roomId?: string;
   query: string;
+  /** Today's list leaves out what had ended at this moment, so rows never vanish under a finger. */
+  at: number;
+  showEarlier?: boolean;
   /** Counts the times the search box was emptied from outside. */
   clearings: number;
 }
@@ -44,33 +47,33 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
     day: timetable.openingDay(now),
     demos: false,
     query: '',
+    at: now,
     clearings: 0,
   });
-  const { demos, track, roomId, query, clearings } = choices;
-  const choose = (change: Partial<Choices>): void => setChoices((before) => ({ ...before, ...change }));
+  const { demos, track, roomId, query, at, showEarlier, clearings } = choices;
+  const choose = (change: Partial<Choices>): void =>
+    setChoices((before) => ({ ...before, at: now, ...change }));
   const day = days.find((date) => date === choices.day) ?? timetable.openingDay(now) ?? '';
   const searching = searchTerms(query).length > 0;
   const noSearch = { query: '', clearings: clearings + 1 };
 
-  const items = useMemo(() => {
-    const entries = timetable.select({ demos, day, track, roomId, terms: searchTerms(query) });
-    return underHeadings(entries, ({ from }) =>
-      searching ? `${dayLabel(from.date)} · ${from.time}` : from.time,
-    );
-  }, [timetable, demos, day, track, roomId, query, searching]);
+  const fromNow = day === today && !searching && !showEarlier;
+  const { items, earlier } = useMemo(() => {
+    const all = timetable.select({ demos, day, track, roomId, terms: searchTerms(query) });
+    // Starting the list at the present costs a quarter of what scrolling there does.
+    const toCome = fromNow ? all.filter(({ endMs }) => endMs > at) : all;
+    const shown = toCome.length > 0 ? toCome : all;
+    return {
+      items: underHeadings(shown, ({ from }) =>
+        searching ? `${dayLabel(from.date)} · ${from.time}` : from.time,
+      ),
+      earlier: all.length - shown.length,
+    };
+  }, [timetable, demos, day, track, roomId, query, searching, fromNow, at]);
 
   // The list moves when the user chooses something, and never for a star, a release or the clock.
   const list = useRef<FlashListRef<ListItem>>(null);
-  const startIndex = day === today && !searching ? indexOfNow(items, now) : 0;
-  const [firstIndex] = useState(startIndex);
-  const [firstChoices] = useState(choices);
-  const scrollToStart = useEffectEvent(() => {
-    if (startIndex > 0) void list.current?.scrollToIndex({ index: startIndex });
-    else list.current?.scrollToOffset({ offset: 0, animated: false });
-  });
-  useEffect(() => {
-    if (choices !== firstChoices) scrollToStart();
-  }, [choices, firstChoices]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [choices]);
 
   const dates = [...new Set([edition.startDate, edition.endDate])].map(dayLabel).join(' – ');
   return (
@@ -85,7 +88,9 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
       <ListTabs
         demos={demos}
         onChoose={(chosen) => choose({ demos: chosen })}
-        onNow={days.includes(today) ? () => choose({ day: today, ...noSearch }) : undefined}
+        onNow={
+          days.includes(today) ? () => choose({ day: today, showEarlier: false, ...noSearch }) : undefined
+        }
       />
       <View style={styles.filters}>
         <SearchBox
@@ -112,7 +117,11 @@ function Programme({ timetable }: { timetable: Timetable }): ReactElement {
         <SessionList
           ref={list}
           items={items}
-          firstIndex={choices === firstChoices ? firstIndex : undefined}
+          header={
+            earlier > 0 ? (
+              <EarlierButton count={earlier} onPress={() => choose({ showEarlier: true })} />
+            ) : null
+          }
         />
       ) : searching || track || roomId ? (
         <EmptyState icon={Search} title={t('noMatches')} hint={t('noMatchesHint')}>

@@ -35,11 +35,11 @@ const FREE_SCROLL = { disabled: true };
 interface Props {
   items: ListItem[];
   flags?: ReadonlyMap<Entry, SessionRowProps['flag']>;
-  firstIndex?: number;
+  header?: ReactElement | null;
   ref?: Ref<FlashListRef<ListItem>>;
 }
 
-export function SessionList({ items, flags, firstIndex, ref }: Props): ReactElement {
+export function SessionList({ items, flags, header, ref }: Props): ReactElement {
   const styles = useStyles();
   const { sync } = useRuntime();
   const [refreshing, setRefreshing] = useState(false);
@@ -69,7 +69,7 @@ export function SessionList({ items, flags, firstIndex, ref }: Props): ReactElem
       renderItem={renderItem}
       getItemType={typeOf}
       stickyHeaderIndices={headings}
-      initialScrollIndex={firstIndex || undefined}
+      ListHeaderComponent={header}
       maintainVisibleContentPosition={FREE_SCROLL}
       drawDistance={200}
       keyboardShouldPersistTaps="handled"
