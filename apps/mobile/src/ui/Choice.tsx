@@ -1,5 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
@@ -13,7 +15,8 @@ const styles = StyleSheet.create({
 
 export function Choice({ chosen, ...props }: TouchProps & { chosen: boolean }): ReactElement {
   const theme = useTheme();
-  const Mark = chosen ? CircleCheck : Circle;
+  const [Off, On] = props.role === 'checkbox' ? [Square, SquareCheck] : [Circle, CircleCheck];
+  const Mark = chosen ? On : Off;
   return (
     <Touch role="radio" aria-checked={chosen} {...props} style={styles.row}>
       <Mark size={22} color={chosen ? theme.accent : theme.outline} />
