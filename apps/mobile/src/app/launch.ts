@@ -5,6 +5,7 @@ import { createRuntime, type Runtime, type RuntimeOptions } from '../data/runtim
 import { startServices } from '../data/start';
 import { keepInSync } from '../data/sync/triggers';
 import { host } from '../platform/host/host';
+import { dayLabel } from '../ui/dates';
 import { screens } from './screens';
 
 export interface Launched {
@@ -25,6 +26,8 @@ export function launch(options?: RuntimeOptions): Launched {
   host.declareLanguage(language);
   const ready = Promise.all([store.ready, store.load(outlineSnapshot)]);
   const firstSync = sync.add(syncOutline);
+  // Intl loads its data on first use, which can happen while the store opens.
+  setTimeout(() => dayLabel('2000-01-01'));
   const stops = [keepInSync(runtime)];
   const started = ready
     .then(([, stored]) => (stored ? undefined : firstSync))

@@ -4,6 +4,8 @@ import { launch } from '../app/launch';
 import './page.css';
 
 const launched = launch();
+// Fonts that arrive after the list would make it measure every row twice.
+for (const font of document.fonts) font.load().catch(() => undefined);
 createRoot(document.getElementById('root') as HTMLElement).render(<App launched={launched} />);
 
 /** Filling the offline cache waits, so that it does not compete with the first programme. */

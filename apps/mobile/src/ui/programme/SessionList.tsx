@@ -71,7 +71,7 @@ export function SessionList({ items, flags, header, ref }: Props): ReactElement 
       stickyHeaderIndices={headings}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FREE_SCROLL}
-      drawDistance={200}
+      drawDistance={120}
       keyboardShouldPersistTaps="handled"
       refreshing={refreshing}
       onRefresh={refresh}

@@ -38,20 +38,25 @@ function trackColour(track: string): string | undefined {
   return trackColours[hash % trackColours.length];
 }
 
+/** Kept apart, so that a recycled row does not draw its icon again. */
+const StarIcon = memo(function StarIcon({ filled }: { filled: boolean }): ReactElement {
+  const { accent, outline } = useTheme();
+  return <Star size={22} color={filled ? accent : outline} fill={filled ? accent : 'none'} />;
+});
+
 function StarButton({ id, title }: { id: string; title: string }): ReactElement {
   const runtime = useRuntime();
-  const theme = useTheme();
   const starred = useIsStarred(id);
   return (
     <Touch
       testID="favourite-star"
       role="checkbox"
       aria-checked={starred}
-      label={t('favourite', { title })}
+      label={`${t('favourite')}: ${title}`}
       style={useStyles().star}
       onPress={() => toggleStar(runtime, id)}
     >
-      <Star size={22} color={starred ? theme.accent : theme.outline} fill={starred ? theme.accent : 'none'} />
+      <StarIcon filled={starred} />
     </Touch>
   );
 }
