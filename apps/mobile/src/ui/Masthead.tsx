@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveAccount } from '../data/accounts/hooks';
@@ -20,7 +20,7 @@ const useStyles = themedStyles((theme) => ({
   titles: { flex: 1 },
 }));
 
-function AccountButton(): ReactElement {
+const AccountButton = memo(function AccountButton(): ReactElement {
   const account = useActiveAccount();
   const navigation = useAppNavigation();
   if (!account)
@@ -41,7 +41,7 @@ function AccountButton(): ReactElement {
       <Avatar name={account.displayName} company={account.type === 'company'} />
     </Touch>
   );
-}
+});
 
 export interface MastheadProps {
   title: string;

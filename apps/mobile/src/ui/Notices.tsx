@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '../data/server/hooks';
 import { useNeedsUpdate } from '../data/server/service-info';
@@ -11,7 +11,7 @@ const useStyles = themedStyles((theme) => ({
   notice: { backgroundColor: theme.warning, paddingHorizontal: GUTTER, paddingVertical: 6 },
 }));
 
-export function Notices(): ReactElement {
+export const Notices = memo(function Notices(): ReactElement {
   const styles = useStyles();
   const notices = [
     useOffline() && t('offline'),
@@ -27,4 +27,4 @@ export function Notices(): ReactElement {
       ))}
     </View>
   );
-}
+});

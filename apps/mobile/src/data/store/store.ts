@@ -1,3 +1,4 @@
+import { host } from '../../platform/host/host';
 import type { Disk, DiskOptions, Document, Shelf } from './disk';
 import { type Change, DEVICE, put, remove, type Snapshot, type Table } from './tables';
 import { WriteQueue } from './write-queue';
@@ -97,11 +98,17 @@ export class Store {
     return this.peek(snapshot, owner) ?? null;
   }
 
-  save<Value>({ snapshot }: Snapshot<Value>, value: NoInfer<Value>, owner: string = DEVICE): Promise<void> {
+  async save<Value>(
+    { snapshot }: Snapshot<Value>,
+    value: NoInfer<Value>,
+    owner: string = DEVICE,
+  ): Promise<void> {
     const id = `${owner}/${snapshot}`;
     this.snapshots.set(id, value);
     this.notify();
-    return this.queue.add('snapshots', [toDocument(id, owner, value)]);
+    // Serialising a programme takes long enough to hold back the frame that shows it.
+    await new Promise<void>(host.afterPaint);
+    if (this.snapshots.get(id) === value) await this.queue.add('snapshots', [toDocument(id, owner, value)]);
   }
 
   /** Removes all that an account owns, from memory and from the disk. */
