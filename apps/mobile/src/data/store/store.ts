@@ -137,11 +137,6 @@ export class Store {
     await this.disk.then((disk) => disk.close()).catch(() => undefined);
   }
 
-  /** Settles when all earlier writes have reached the disk or failed. */
-  flush(): Promise<void> {
-    return this.queue.flush();
-  }
-
   private takeFromElsewhere(shelf: Shelf, document: Document): void {
     if (this.queue.has(shelf, document.id)) return;
     if (shelf === 'records') return this.apply([recordChange(document)]);
